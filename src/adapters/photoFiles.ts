@@ -39,3 +39,8 @@ export function calculateStoredSize({ width, height }: ImageSize): ImageSize {
     const scale = Math.min(1, PHOTO_LONG_EDGE_PX / Math.max(width, height))
     return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) }
 }
+
+/** Throws unless `bytes` start with the JPEG marker. A captive portal answers a download with HTML and status 200. */
+export function assertJpeg(bytes: Uint8Array, path: string): void {
+    if (bytes[0] !== 0xff || bytes[1] !== 0xd8) throw new Error(`The download of ${path} is not a JPEG`)
+}

@@ -1,0 +1,26 @@
+import '@expo/metro-runtime'
+import { registerRootComponent } from 'expo'
+import { AppRoot } from '@/AppRoot'
+import type { Adapters } from '@/adapters/adapters'
+import { expoSqlite } from '@/adapters/expoSqlite'
+import { DatePicker } from './standIns/DatePicker'
+import { documents, imagePicker } from './standIns/filePickers'
+import { appState, backgroundTask, connectivity, secureStorage } from './standIns/pageState'
+import { photoFiles } from './standIns/photoFiles'
+
+const adapters: Adapters = {
+    apiUrl:
+        localStorage.getItem('preview.apiUrl') ?? process.env.EXPO_PUBLIC_API_URL ?? `http://${location.hostname}:8000`,
+    fetch: (input, init) => fetch(input, init),
+    appState,
+    backgroundTask,
+    connectivity,
+    DatePicker,
+    documents,
+    imagePicker,
+    photoFiles,
+    secureStorage,
+    sqlite: expoSqlite,
+}
+
+registerRootComponent(() => <AppRoot adapters={adapters} />)
