@@ -1,0 +1,1 @@
+"""Server-rendered web pages: public profiles, share links and errors."""
