@@ -1,0 +1,27 @@
+import path from 'node:path'
+import type { Page } from '@playwright/test'
+import { OUTPUT_DIRECTORY } from './environment'
+
+const PHONE_VIEWPORTS = [
+    { width: 390, height: 844 },
+    { width: 320, height: 640 },
+]
+const COLOR_SCHEMES = ['light', 'dark'] as const
+// React Native lays out and recolors asynchronously, and reports no event when it has finished.
+const LAYOUT_DELAY_MS = 350
+
+/** Saves the page in each color scheme and viewport as `.output/screenshots/<name>.<scheme>.<width>.png`. */
+export async function captureScreen(page: Page, name: string, { viewports = PHONE_VIEWPORTS, fullPage = false } = {}) {
+    const initialViewport = page.viewportSize()
+    for (const viewport of viewports) {
+        await page.setViewportSize(viewport)
+        for (const colorScheme of COLOR_SCHEMES) {
+            await page.emulateMedia({ colorScheme })
+            await page.waitForTimeout(LAYOUT_DELAY_MS)
+            const fileName = `${name}.${colorScheme}.${viewport.width}.png`
+            await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, 'screenshots', fileName), fullPage })
+        }
+    }
+    await page.emulateMedia({ colorScheme: 'light' })
+    if (initialViewport) await page.setViewportSize(initialViewport)
+}
