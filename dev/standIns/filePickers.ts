@@ -30,7 +30,11 @@ export const documents: DocumentsAdapter = {
     async pickTextFile() {
         const [file] = await chooseFiles('text/*,.csv', 1)
         if (!file) return null
-        return { name: file.name, sizeBytes: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer()) }
+        return {
+            name: file.name,
+            sizeBytes: file.size,
+            readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+        }
     },
 
     async shareFile({ name, mimeType, text }) {
