@@ -1,0 +1,32 @@
+import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task'
+import { defineTask } from 'expo-task-manager'
+import { backgroundTask, defineBackgroundTask } from '../backgroundTask'
+
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }))
+jest.mock('expo-background-task', () => ({
+    BackgroundTaskResult: { Success: 1, Failed: 2 },
+    registerTaskAsync: jest.fn(),
+}))
+
+function defineAndGetTask(runTask: () => Promise<unknown>) {
+    defineBackgroundTask(runTask)
+    const [name, execute] = jest.mocked(defineTask).mock.lastCall as unknown as [string, () => Promise<unknown>]
+    return { name, execute }
+}
+
+it('registers the defined task at a 15-minute interval', async () => {
+    const { name } = defineAndGetTask(jest.fn())
+    await backgroundTask.register()
+    expect(registerTaskAsync).toHaveBeenCalledWith(name, { minimumInterval: 15 })
+})
+
+it('reports success when the task resolves', async () => {
+    const { execute } = defineAndGetTask(async () => undefined)
+    expect(await execute()).toBe(BackgroundTaskResult.Success)
+})
+
+it('reports failure when the task rejects', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined)
+    const { execute } = defineAndGetTask(() => Promise.reject(new Error('Keychain is locked')))
+    expect(await execute()).toBe(BackgroundTaskResult.Failed)
+})
