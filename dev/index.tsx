@@ -5,12 +5,16 @@ import type { Adapters } from '@/adapters/adapters'
 import { expoSqlite } from '@/adapters/expoSqlite'
 import { DatePicker } from './standIns/DatePicker'
 import { documents, imagePicker } from './standIns/filePickers'
+import { location } from './standIns/geolocation'
+import { OutlineMap } from './standIns/outlineMap/OutlineMap'
 import { appState, backgroundTask, connectivity, secureStorage } from './standIns/pageState'
 import { photoFiles } from './standIns/photoFiles'
 
 const adapters: Adapters = {
     apiUrl:
-        localStorage.getItem('preview.apiUrl') ?? process.env.EXPO_PUBLIC_API_URL ?? `http://${location.hostname}:8000`,
+        localStorage.getItem('preview.apiUrl') ??
+        process.env.EXPO_PUBLIC_API_URL ??
+        `http://${window.location.hostname}:8000`,
     fetch: (input, init) => fetch(input, init),
     appState,
     backgroundTask,
@@ -18,6 +22,8 @@ const adapters: Adapters = {
     DatePicker,
     documents,
     imagePicker,
+    location,
+    MapView: OutlineMap,
     photoFiles,
     secureStorage,
     sqlite: expoSqlite,

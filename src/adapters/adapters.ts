@@ -4,6 +4,8 @@ import type { ConnectivityAdapter } from './connectivity'
 import type { DatePickerAdapter } from './datePicker'
 import type { DocumentsAdapter } from './documents'
 import type { ImagePickerAdapter } from './imagePicker'
+import type { LocationAdapter } from './location'
+import type { MapViewAdapter } from './mapView'
 import type { PhotoFilesAdapter } from './photoFiles'
 import type { SecureStorageAdapter } from './secureStorage'
 import type { SqliteAdapter } from './sqlite'
@@ -19,6 +21,8 @@ export interface Adapters {
     DatePicker: DatePickerAdapter
     documents: DocumentsAdapter
     imagePicker: ImagePickerAdapter
+    location: LocationAdapter
+    MapView: MapViewAdapter
     photoFiles: PhotoFilesAdapter
     secureStorage: SecureStorageAdapter
     sqlite: SqliteAdapter

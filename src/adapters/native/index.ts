@@ -7,6 +7,8 @@ import { connectivity } from './connectivity'
 import { DatePicker } from './DatePicker'
 import { documents } from './documents'
 import { imagePicker } from './imagePicker'
+import { location } from './location'
+import { getMapView } from './mapView'
 import { photoFiles } from './photoFiles'
 import { secureStorage } from './secureStorage'
 
@@ -20,6 +22,8 @@ export function createNativeAdapters(): Adapters {
         DatePicker,
         documents,
         imagePicker,
+        location,
+        MapView: getMapView(),
         photoFiles,
         secureStorage,
         sqlite: expoSqlite,
