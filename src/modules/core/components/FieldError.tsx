@@ -1,0 +1,25 @@
+import { StyleSheet } from 'react-native'
+import { spacing } from '@/constants/layout'
+import { Text } from './Text'
+
+type Props = { message?: string | null; isInRow?: boolean }
+
+export function FieldError({ message, isInRow }: Props) {
+    if (!message) return null
+    return (
+        <Text
+            role="alert"
+            aria-live="polite"
+            variant="caption"
+            color="danger"
+            style={isInRow ? styles.inRow : styles.belowField}
+        >
+            {message}
+        </Text>
+    )
+}
+
+const styles = StyleSheet.create({
+    inRow: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md, marginTop: -spacing.xs },
+    belowField: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+})

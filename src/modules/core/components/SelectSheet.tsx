@@ -1,0 +1,87 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FlatList, StyleSheet, View } from 'react-native'
+import { sizes, spacing } from '@/constants/layout'
+import { playHaptic } from '../haptics'
+import { EmptyState } from './EmptyState'
+import { GroupItem } from './GroupItem'
+import { GroupFooter } from './GroupLabels'
+import { Icon } from './Icon'
+import { Row } from './Row'
+import { SearchField } from './SearchField'
+import { Sheet } from './Sheet'
+import { filterOptions, type SelectOption } from './selectOptions'
+
+type ListProps<Value> = {
+    options: readonly SelectOption<Value>[]
+    value: Value | null
+    onSelect: (value: Value) => void
+    onClose: () => void
+    searchLabel?: string
+    footer?: string
+    /** Builds a last option from the typed text, for a value that is not in `options`. */
+    createOption?: (query: string) => SelectOption<Value>
+}
+
+type Props<Value> = ListProps<Value> & { title: string; isOpen: boolean }
+
+/** A searchable single choice, for more than five options. Selecting closes it. */
+export function SelectSheet<Value extends string>({ title, isOpen, ...props }: Props<Value>) {
+    return (
+        <Sheet title={title} isOpen={isOpen} onClose={props.onClose} isFullHeight>
+            <OptionList {...props} />
+        </Sheet>
+    )
+}
+
+function OptionList<Value extends string>(props: ListProps<Value>) {
+    const { options, value, onSelect, onClose, searchLabel, footer, createOption } = props
+    const { t } = useTranslation()
+    const [query, setQuery] = useState('')
+    const matches = filterOptions(options, query, createOption)
+
+    function selectOption(option: SelectOption<Value>) {
+        playHaptic('selection')
+        onClose()
+        onSelect(option.value)
+    }
+
+    return (
+        <>
+            <View style={styles.search}>
+                <SearchField
+                    label={searchLabel ?? t('actions.search')}
+                    value={query}
+                    onChangeText={setQuery}
+                    autoCapitalize={createOption ? 'words' : 'none'}
+                />
+            </View>
+            <FlatList
+                data={matches}
+                keyExtractor={(option) => option.value}
+                initialNumToRender={20}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.list}
+                ListEmptyComponent={<EmptyState icon="magnify" title={t('noMatches', { query })} />}
+                ListFooterComponent={footer ? <GroupFooter>{footer}</GroupFooter> : null}
+                renderItem={({ item, index }) => (
+                    <GroupItem index={index} count={matches.length}>
+                        <Row
+                            role="radio"
+                            aria-checked={item.value === value}
+                            title={item.label}
+                            subtitle={item.description}
+                            trailing={item.value === value && <Icon name="check" color="accent" />}
+                            onPress={() => selectOption(item)}
+                        />
+                    </GroupItem>
+                )}
+            />
+        </>
+    )
+}
+
+const styles = StyleSheet.create({
+    search: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.md },
+    list: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.xl },
+})

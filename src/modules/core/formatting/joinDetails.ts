@@ -1,0 +1,4 @@
+/** Joins the non-empty parts of a subtitle with a middle dot. */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+    return parts.filter(Boolean).join(' · ')
+}

@@ -1,0 +1,26 @@
+import { type ReactElement, useState } from 'react'
+import { RefreshControl, type RefreshControlProps } from 'react-native'
+import { useTheme } from '../theme/ThemeProvider'
+
+/** Returns the `refreshControl` of a list. Its spinner shows only for a pull, not for a background refetch. */
+export function useRefreshControl(refresh: () => Promise<unknown>): ReactElement<RefreshControlProps> {
+    const { colors } = useTheme()
+    const [isRefreshing, setIsRefreshing] = useState(false)
+
+    function handleRefresh() {
+        setIsRefreshing(true)
+        refresh()
+            .catch(console.warn)
+            .finally(() => setIsRefreshing(false))
+    }
+
+    return (
+        <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={handleRefresh}
+            tintColor={colors.accent}
+            colors={[colors.accent]}
+            progressBackgroundColor={colors.surface}
+        />
+    )
+}
