@@ -7,13 +7,28 @@ import ghosts from './en/ghosts.json'
 import hikes from './en/hikes.json'
 import history from './en/history.json'
 import map from './en/map.json'
+import navigation from './en/navigation.json'
 import people from './en/people.json'
 import resume from './en/resume.json'
 import settings from './en/settings.json'
 import sync from './en/sync.json'
 import transfer from './en/transfer.json'
 
-const namespaces = { auth, common, dayLogs, ghosts, hikes, history, map, people, resume, settings, sync, transfer }
+const namespaces = {
+    auth,
+    common,
+    dayLogs,
+    ghosts,
+    hikes,
+    history,
+    map,
+    navigation,
+    people,
+    resume,
+    settings,
+    sync,
+    transfer,
+}
 
 declare module 'i18next' {
     interface CustomTypeOptions {
