@@ -1,0 +1,58 @@
+import type { PayloadInput, PhotoAttachment, Privacy, Profile } from '@/domain/records'
+import type { Database, Reader, Transaction } from '../database'
+import { getRecord } from '../readRecords'
+import { updateRecord } from '../writeRecords'
+import { getDeviceSetting, writeDeviceSetting } from './deviceSettings'
+import { replacePhoto } from './photos'
+
+export type ProfileChanges = Pick<PayloadInput<'profile'>, 'bio' | 'statusMessage' | 'distanceUnit'> & {
+    /** Null removes the avatar, and undefined keeps it. */
+    avatar?: PhotoAttachment | null
+}
+
+export function getProfile(reader: Reader): Promise<Profile> {
+    return getRecord(reader, 'profile', reader.userId)
+}
+
+export function getPrivacy(reader: Reader): Promise<Privacy> {
+    return getRecord(reader, 'privacy', reader.userId)
+}
+
+export function updateProfile(database: Database, { avatar, ...changes }: ProfileChanges): Promise<void> {
+    return database.transact(async (transaction) => {
+        let { avatarPhotoId } = await getProfile(transaction)
+        if (avatar !== undefined) {
+            await replacePhoto(transaction, {}, avatarPhotoId, avatar)
+            avatarPhotoId = avatar?.id ?? null
+        }
+        await updateRecord(transaction, 'profile', transaction.userId, { ...changes, avatarPhotoId })
+    })
+}
+
+/** Stores a trail name that the server has accepted. */
+export async function storeTrailName(database: Database, trailName: string): Promise<void> {
+    await database.transact((transaction) => transaction.run('UPDATE profiles SET trailName = ?', [trailName]))
+}
+
+/** Acts only when this device's zone has changed, so that two phones in different zones do not alternate forever. */
+export async function updateTimeZone(transaction: Transaction, timeZone: string): Promise<void> {
+    if ((await getDeviceSetting(transaction, 'reportedTimeZone')) === timeZone) return
+    await updateRecord(transaction, 'profile', transaction.userId, { timeZone })
+    await writeDeviceSetting(transaction, 'reportedTimeZone', timeZone)
+}
+
+/** Also narrows or drops queued pings, so that a later, wider setting cannot reveal them. */
+export function updatePrivacy(database: Database, changes: Partial<PayloadInput<'privacy'>>): Promise<void> {
+    return database.transact(async (transaction) => {
+        await updateRecord(transaction, 'privacy', transaction.userId, changes)
+        await restrictQueuedPings(transaction)
+    })
+}
+
+export async function restrictQueuedPings(transaction: Transaction): Promise<void> {
+    const privacy = await getPrivacy(transaction)
+    if (!privacy.sharingEnabled) await transaction.run('DELETE FROM queuedPings')
+    if (privacy.locationVisibility === 'tramily' || privacy.profileVisibility === 'private') {
+        await transaction.run("UPDATE queuedPings SET visibility = 'tramily'")
+    }
+}
