@@ -1,0 +1,5 @@
+from flask_openapi3 import OpenAPI
+
+
+def register_share_links(app: OpenAPI) -> None:
+    """Attach this package's routes and signal receivers to `app`."""
