@@ -1,5 +1,6 @@
+import { addDays } from './calendarDate'
 import { MAX_DAILY_MILES, toHundredths } from './distance'
-import { addCalendarDays, type DailyMiles, getDayNumber } from './statistics'
+import { type DailyMiles, getDayNumber } from './statistics'
 
 export const MAX_ESTIMATED_DAY_COUNT = 1000
 
@@ -25,7 +26,7 @@ export function spreadEstimatedDays(pastHike: PastHike): (DailyMiles & { isEstim
     const baseHundredths = Math.floor(totalHundredths / dayCount)
     const remainderHundredths = totalHundredths % dayCount
     return Array.from({ length: dayCount }, (_, index) => ({
-        date: addCalendarDays(pastHike.startDate, index),
+        date: addDays(pastHike.startDate, index),
         miles: (baseHundredths + (index < remainderHundredths ? 1 : 0)) / 100,
         isEstimated: true,
     }))

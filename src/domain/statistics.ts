@@ -1,4 +1,4 @@
-import { addDays, differenceInCalendarDays, formatISO, parseISO } from 'date-fns'
+import { addDays, countDaysBetween } from './calendarDate'
 import { classifyDay, subtractMiles, sumMiles, toHundredths } from './distance'
 
 const PACE_WINDOW_DAY_COUNT = 14
@@ -46,7 +46,7 @@ export function getFirstDate(
 }
 
 export function getDayNumber(firstDate: string, date: string): number {
-    return differenceInCalendarDays(parseISO(date), parseISO(firstDate)) + 1
+    return countDaysBetween(firstDate, date) + 1
 }
 
 /** Calculates a hike's figures from its non-deleted `dayLogs`, in any order. */
@@ -60,7 +60,7 @@ export function calculateHikeStatistics(
     const totalMiles = sumMiles(days.map((day) => day.miles))
     const remainingMiles = hike.plannedMiles ? Math.max(0, subtractMiles(hike.plannedMiles, totalMiles)) : null
     // Today still lies ahead until it has a log.
-    const lastElapsedDate = days.some((day) => day.date === today) ? today : addCalendarDays(today, -1)
+    const lastElapsedDate = days.some((day) => day.date === today) ? today : addDays(today, -1)
 
     return {
         totalMiles,
@@ -118,22 +118,18 @@ function projectFinishDate(
     const firstDay = days[0]
     if (!firstDay) return null
     const windowDayCount = Math.min(PACE_WINDOW_DAY_COUNT, getDayNumber(firstDay.date, lastElapsedDate))
-    const windowStartDate = addCalendarDays(lastElapsedDate, 1 - windowDayCount)
+    const windowStartDate = addDays(lastElapsedDate, 1 - windowDayCount)
     const windowDays = days.filter((day) => day.date >= windowStartDate && day.date <= lastElapsedDate)
     const windowMiles = sumMiles(windowDays.map((day) => day.miles))
     if (windowDays.length < MIN_PROJECTION_DAY_COUNT || windowMiles === 0) return null
 
     const remainingDayCount = Math.ceil((toHundredths(remainingMiles) * windowDayCount) / toHundredths(windowMiles))
-    return remainingDayCount <= MAX_PROJECTED_DAY_COUNT ? addCalendarDays(lastElapsedDate, remainingDayCount) : null
+    return remainingDayCount <= MAX_PROJECTED_DAY_COUNT ? addDays(lastElapsedDate, remainingDayCount) : null
 }
 
 function calculateRequiredDailyMiles(hike: HikePlan, remainingMiles: number, lastElapsedDate: string): number | null {
     if (hike.status === 'completed' || !hike.endDate) return null
-    const nextDate = addCalendarDays(lastElapsedDate, 1)
+    const nextDate = addDays(lastElapsedDate, 1)
     const firstRemainingDate = hike.startDate && hike.startDate > nextDate ? hike.startDate : nextDate
     return divideMiles(remainingMiles, getDayNumber(firstRemainingDate, hike.endDate))
-}
-
-export function addCalendarDays(date: string, dayCount: number): string {
-    return formatISO(addDays(parseISO(date), dayCount), { representation: 'date' })
 }

@@ -1,0 +1,14 @@
+import { readFileSync } from 'node:fs'
+import { detectImportSettings, planImport } from '../planImport'
+import { readCsvTable } from '../readTable'
+import type { ImportSettings } from '../types'
+
+export const readSample = (name: string) => readFileSync(`fixtures/import/${name}.csv`, 'utf8')
+
+export const readText = (text: string) => readCsvTable(new TextEncoder().encode(text))
+
+export function planText(text: string, overrides: Partial<ImportSettings> = {}, loggedDates: string[] = []) {
+    const table = readText(text)
+    const settings = { ...detectImportSettings(table, { unit: 'mi', firstYear: 2026 }), ...overrides }
+    return planImport(table, settings, new Set(loggedDates))
+}

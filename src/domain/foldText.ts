@@ -1,0 +1,7 @@
+/** Returns `text` in lowercase without diacritics, for comparisons that ignore case and accents. */
+export function foldText(text: string): string {
+    return text
+        .normalize('NFD')
+        .replace(/[\u0300-\u036f]/g, '')
+        .toLowerCase()
+}
