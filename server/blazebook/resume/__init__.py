@@ -1,0 +1,1 @@
+"""A hiker's progress and history, as other people see them."""
