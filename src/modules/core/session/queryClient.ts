@@ -1,0 +1,32 @@
+import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query'
+import type { Adapters } from '@/adapters/adapters'
+
+/** Prefix of the queries that read SQLite. Every write and every pulled change invalidates them. */
+export const LOCAL_QUERY_KEY = ['local'] as const
+/** Prefix of the queries that call the API. */
+export const SERVER_QUERY_KEY = ['server'] as const
+
+export function createQueryClient(): QueryClient {
+    const queryClient = new QueryClient({
+        defaultOptions: {
+            queries: { retry: false },
+            // A paused mutation would run unannounced on reconnect; failing lets the screen say so.
+            mutations: { networkMode: 'always', gcTime: 0 },
+        },
+    })
+    queryClient.setQueryDefaults(LOCAL_QUERY_KEY, { networkMode: 'always', staleTime: Infinity })
+    return queryClient
+}
+
+/** Makes react-query pause server queries while offline, and refetch them on reconnect and on foreground. */
+export function connectQueryManagers({ appState, connectivity }: Pick<Adapters, 'appState' | 'connectivity'>): void {
+    focusManager.setEventListener((setFocused) => appState.subscribe(setFocused))
+    onlineManager.setEventListener((setOnline) => {
+        let hasReceivedEvent = false
+        connectivity.isConnected().then((isConnected) => hasReceivedEvent || setOnline(isConnected), console.warn)
+        return connectivity.subscribe((isConnected) => {
+            hasReceivedEvent = true
+            setOnline(isConnected)
+        })
+    })
+}
