@@ -1,5 +1,7 @@
 from flask_openapi3 import OpenAPI
 
+from blazebook.social.routes import blueprint
+
 
 def register_social(app: OpenAPI) -> None:
-    """Attach this package's routes and signal receivers to `app`."""
+    app.register_api(blueprint)

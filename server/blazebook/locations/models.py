@@ -1,0 +1,24 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import REAL, Double, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from blazebook.accounts.models import LocationVisibility
+from blazebook.database import AccountId, Base
+
+
+class LocationPing(Base):
+    """The phone chooses `id`, so it is unique per account: no account can occupy or probe another's."""
+
+    __tablename__ = "location_pings"
+    # Thinning reads this index alone, and fetches only the rows that it keeps.
+    __table_args__ = (Index(None, "user_id", "recorded_at", postgresql_include=["visibility"]),)
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    user_id: Mapped[AccountId] = mapped_column(primary_key=True)
+    lat: Mapped[float] = mapped_column(Double)
+    lng: Mapped[float] = mapped_column(Double)
+    recorded_at: Mapped[datetime]
+    accuracy_m: Mapped[float] = mapped_column(REAL)
+    visibility: Mapped[LocationVisibility]
