@@ -1,6 +1,7 @@
 import type { SqliteConnection, SqlValue } from '@/adapters/sqlite'
 import { mapStorageError } from './errors'
 import { applyMigrations } from './migrations/migrate'
+import { createSerialQueue } from './serialQueue'
 import { runInTransaction } from './transactions'
 
 export type Clock = () => Date
@@ -46,14 +47,12 @@ export async function openDatabase(
     await applyMigrations(connection)
 
     const transaction = createTransaction(connection, userId, getCurrentTime)
-    let queueTail: Promise<unknown> = Promise.resolve()
+    const enqueue = createSerialQueue()
 
     function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-        const result = queueTail.then(operation).catch((error: unknown) => {
+        return enqueue(operation).catch((error: unknown) => {
             throw mapStorageError(error)
         })
-        queueTail = result.catch(() => undefined)
-        return result
     }
 
     return {

@@ -132,6 +132,7 @@ CREATE TABLE outbox (
 ) STRICT;
 CREATE INDEX outboxByRecord ON outbox (recordId, entity);
 CREATE INDEX outboxByState ON outbox (state);
+CREATE INDEX attemptedOutboxItems ON outbox (attempts) WHERE attempts > 0;
 
 CREATE TABLE deletionReceipts (recordId TEXT PRIMARY KEY, receivedAt TEXT NOT NULL) STRICT;
 

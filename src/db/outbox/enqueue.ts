@@ -8,9 +8,12 @@ export type LocalChange = Pick<OutboxItem, 'recordId' | 'op' | 'payload' | 'upda
 /**
  * An item that the server may have applied must be sent again unchanged, to learn its result.
  * A change with another base was made without seeing the item, so the server must compare the two.
+ * The deletion of a hike must follow the edits of its day logs, which would otherwise restore it.
  */
 function canReplaceItem(item: OutboxItem, change: LocalChange): boolean {
-    return item.rejection !== null || (!item.wasSent && item.updatedAt === change.baseUpdatedAt)
+    if (item.rejection !== null) return true
+    const isHikeDeletion = item.entity === 'hike' && change.op === 'delete'
+    return !item.wasSent && item.updatedAt === change.baseUpdatedAt && !isHikeDeletion
 }
 
 /** Appends each change, or merges it into the record's last item, which then keeps its position and base. */

@@ -48,7 +48,7 @@ export async function selectOutboxItems(
     }))
 }
 
-/** Returns whether the outbox holds an item of `entity`, in any state. */
+/** Returns whether the outbox holds an item for the record, in any state. */
 export async function hasOutboxItem(reader: Reader, entity: Entity, recordId: string): Promise<boolean> {
     const sql = 'SELECT 1 FROM outbox WHERE recordId = ? AND entity = ? LIMIT 1'
     return (await reader.getFirst(sql, [recordId, entity])) !== null

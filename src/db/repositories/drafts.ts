@@ -40,3 +40,10 @@ export async function removeDraft(transaction: Transaction, key: string | undefi
 export function discardDraft(database: Database, key: string): Promise<void> {
     return database.transact((transaction) => removeDraft(transaction, key))
 }
+
+export async function listDraftPhotoPaths(reader: Reader): Promise<string[]> {
+    const rows = await reader.getAll<{ localPath: string }>(
+        "SELECT value ->> 'localPath' AS localPath FROM drafts, json_each(drafts.photos) WHERE localPath IS NOT NULL"
+    )
+    return rows.map(({ localPath }) => localPath)
+}

@@ -1,0 +1,76 @@
+import type { Transaction } from '@/db/database'
+import { markPending, markRejected, removeItems } from '@/db/outbox/itemStates'
+import { type OutboxItem, type Rejection, selectOutboxItems } from '@/db/outbox/items'
+import { JSON_ARRAY_VALUES } from '@/db/sql'
+import { applyServerRecords } from './applyServerRecords'
+import { listParentIds } from './batch'
+import type { PushResult } from './protocol'
+
+const UNKNOWN_REJECTION: Rejection = { code: 'rejected', message: 'The server gave no reason' }
+
+async function findNextItem(transaction: Transaction, item: OutboxItem): Promise<OutboxItem | undefined> {
+    const clauses = 'WHERE recordId = ? AND entity = ? AND id > ? ORDER BY id LIMIT 1'
+    return (await selectOutboxItems(transaction, clauses, [item.recordId, item.entity, item.id]))[0]
+}
+
+/**
+ * The server never stored `item`, so the record's next item really builds on the base of `item`. Keeping the old
+ * base would hide a conflict when another phone's version has the same `updatedAt` as `item`.
+ */
+async function inheritBase(transaction: Transaction, item: OutboxItem, nextItem: OutboxItem): Promise<void> {
+    if (nextItem.baseUpdatedAt !== item.updatedAt || item.baseUpdatedAt === null) return
+    await transaction.run('UPDATE outbox SET baseUpdatedAt = ? WHERE id = ?', [item.baseUpdatedAt, nextItem.id])
+}
+
+async function isParentAheadInOutbox(transaction: Transaction, item: OutboxItem): Promise<boolean> {
+    const parentItem = await transaction.getFirst(
+        `SELECT 1 FROM outbox WHERE recordId IN ${JSON_ARRAY_VALUES} AND baseUpdatedAt IS NULL AND id < ?`,
+        [JSON.stringify(listParentIds(item)), item.id]
+    )
+    return parentItem !== null
+}
+
+/** Fails `item`, unless a later edit replaces it or it only waits for a parent that was rejected. */
+export async function rejectItem(transaction: Transaction, item: OutboxItem, rejection: Rejection): Promise<void> {
+    const nextItem = await findNextItem(transaction, item)
+    if (nextItem) {
+        await removeItems(transaction, [item])
+        const parameters = [item.id, item.baseUpdatedAt, nextItem.id]
+        await transaction.run('UPDATE outbox SET id = ?, baseUpdatedAt = ? WHERE id = ?', parameters)
+    } else if (rejection.code === 'missing_parent' && (await isParentAheadInOutbox(transaction, item))) {
+        await markPending(transaction, [item])
+    } else {
+        await markRejected(transaction, item, rejection)
+    }
+}
+
+async function storeDeletionReceipts(transaction: Transaction, items: readonly OutboxItem[]): Promise<void> {
+    const recordIds = items.filter(({ op }) => op === 'delete').map(({ recordId }) => recordId)
+    if (recordIds.length === 0) return
+    await transaction.run('REPLACE INTO deletionReceipts (recordId, receivedAt) SELECT value, ? FROM json_each(?)', [
+        transaction.getCurrentTime().toISOString(),
+        JSON.stringify(recordIds),
+    ])
+}
+
+/** `results` holds one result per item, in order. Returns whether a record changed. */
+export async function applyPushResults(
+    transaction: Transaction,
+    items: readonly OutboxItem[],
+    results: readonly PushResult[]
+): Promise<boolean> {
+    const settledItems = items.filter((_, index) => results[index]?.status !== 'rejected')
+    await removeItems(transaction, settledItems)
+    await storeDeletionReceipts(transaction, settledItems)
+
+    for (const [index, item] of items.entries()) {
+        const result = results[index]
+        if (result?.status === 'rejected') await rejectItem(transaction, item, result.error ?? UNKNOWN_REJECTION)
+        if (result?.status === 'superseded') {
+            const nextItem = await findNextItem(transaction, item)
+            if (nextItem) await inheritBase(transaction, item, nextItem)
+        }
+    }
+    const records = results.flatMap(({ record }) => record ?? [])
+    return (await applyServerRecords(transaction, records, 'pushResult')) > 0
+}
