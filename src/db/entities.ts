@@ -15,7 +15,12 @@ export const ENTITY_DEFINITIONS: Record<Entity, EntityDefinition> = {
     privacy: { table: 'privacySettings', booleanFields: ['sharingEnabled'] },
     profile: { table: 'profiles', serverFields: ['trailName'] },
     hike: { table: 'hikes' },
-    section: { table: 'sections', booleanFields: ['completed'], timestampFields: ['completedAt'], parentFields: ['hikeId'] },
+    section: {
+        table: 'sections',
+        booleanFields: ['completed'],
+        timestampFields: ['completedAt'],
+        parentFields: ['hikeId'],
+    },
     dayLog: { table: 'dayLogs', booleanFields: ['isDescending', 'isEstimated'], parentFields: ['hikeId'] },
     trailGhost: { table: 'trailGhosts' },
     photo: { table: 'photos', parentFields: ['dayLogId', 'ghostId'], serverFields: ['remoteKey'] },

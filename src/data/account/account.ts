@@ -53,7 +53,15 @@ export async function createAccount(
     const photoDirectory = environment.photoFiles.openDirectory(userId)
     const photoTransfer = createPhotoTransfer(apiUrl, session, photoDirectory)
     const { signal, getToken } = session
-    const sync = await createSyncEngine({ database, api, connectivity, photoDirectory, photoTransfer, getTimeZone, signal })
+    const sync = await createSyncEngine({
+        database,
+        api,
+        connectivity,
+        photoDirectory,
+        photoTransfer,
+        getTimeZone,
+        signal,
+    })
     const photos = createPhotoStore(database, photoDirectory, photoTransfer)
     return { userId, email, database, api, sync, photos, getToken }
 }

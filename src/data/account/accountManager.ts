@@ -104,7 +104,9 @@ export function createAccountManager(adapters: AccountAdapters & Partial<Account
                 }).catch(logFailure)
             },
             handleUnauthorized({ code }) {
-                closeAccount(account, code === 'account_deleted' ? 'accountDeleted' : 'sessionExpired').catch(logFailure)
+                closeAccount(account, code === 'account_deleted' ? 'accountDeleted' : 'sessionExpired').catch(
+                    logFailure
+                )
             },
         })
         setState({ status: 'signedIn', account })

@@ -50,7 +50,8 @@ export function checkResponse(status: number, text: string): void {
     }
     const body = errorBodySchema.safeParse(parseJson(text)).data
     if (body) throw new ApiError(status, body.code, body.message, body.fields ?? {})
-    if (status === PAYLOAD_TOO_LARGE) throw new ApiError(status, 'payload_too_large', 'A proxy refused the request size')
+    if (status === PAYLOAD_TOO_LARGE)
+        throw new ApiError(status, 'payload_too_large', 'A proxy refused the request size')
     throw new ConnectionError('foreignResponse')
 }
 

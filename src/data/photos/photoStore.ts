@@ -76,7 +76,9 @@ export function createPhotoStore(database: Database, directory: PhotoDirectory, 
             }))
             const expiredThumbnails = new Set(expiredPhotoIds.map((id) => getPhotoPath(id, 'thumbnail')))
             for (const path of paths) {
-                const isOrphan = path.endsWith(THUMBNAIL_SUFFIX) ? expiredThumbnails.has(path) : !referencedPaths.has(path)
+                const isOrphan = path.endsWith(THUMBNAIL_SUFFIX)
+                    ? expiredThumbnails.has(path)
+                    : !referencedPaths.has(path)
                 if (isOrphan && !newPaths.has(path)) await directory.remove(path)
             }
         },

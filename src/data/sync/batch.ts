@@ -19,31 +19,26 @@ export function listParentIds({ entity, payload }: OutboxItem): string[] {
     return parentIds.filter((parentId) => typeof parentId === 'string')
 }
 
-async function* iterateOutbox(reader: Reader): AsyncGenerator<OutboxItem> {
-    let lastId = 0
-    while (true) {
-        const items = await selectOutboxItems(reader, 'WHERE id > ? ORDER BY id LIMIT ?', [lastId, MAX_BATCH_ITEMS])
-        yield* items
-        const lastItem = items[MAX_BATCH_ITEMS - 1]
-        if (lastItem === undefined) return
-        lastId = lastItem.id
-    }
-}
-
 /** Skips rejected items and the descendants of a rejected creation. Ends before a second item for one record. */
 async function selectSendableItems(reader: Reader): Promise<OutboxItem[]> {
     const itemsByRecord = new Map<string, OutboxItem>()
     const missingRecordIds = new Set<string>()
-    for await (const item of iterateOutbox(reader)) {
-        if (item.rejection !== null || listParentIds(item).some((id) => missingRecordIds.has(id))) {
-            if (item.baseUpdatedAt === null) missingRecordIds.add(item.recordId)
-            continue
+    let page: OutboxItem[] = []
+    do {
+        const lastId = page.at(-1)?.id ?? 0
+        page = await selectOutboxItems(reader, 'WHERE id > ? ORDER BY id LIMIT ?', [lastId, MAX_BATCH_ITEMS])
+        for (const item of page) {
+            const recordKey = `${item.entity}:${item.recordId}`
+            if (item.rejection !== null || listParentIds(item).some((id) => missingRecordIds.has(id))) {
+                if (item.baseUpdatedAt === null) missingRecordIds.add(item.recordId)
+            } else if (itemsByRecord.has(recordKey)) {
+                return [...itemsByRecord.values()]
+            } else {
+                itemsByRecord.set(recordKey, item)
+            }
         }
-        const recordKey = `${item.entity}:${item.recordId}`
-        if (itemsByRecord.has(recordKey) || itemsByRecord.size === MAX_BATCH_ITEMS) break
-        itemsByRecord.set(recordKey, item)
-    }
-    return [...itemsByRecord.values()]
+    } while (page.length === MAX_BATCH_ITEMS && itemsByRecord.size < MAX_BATCH_ITEMS)
+    return [...itemsByRecord.values()].slice(0, MAX_BATCH_ITEMS)
 }
 
 function toPushItem({ entity, recordId, op, payload, updatedAt, baseUpdatedAt }: OutboxItem) {

@@ -18,7 +18,11 @@ export type PushOutcome = 'nothingSent' | 'current' | 'behind'
 function claimBatch({ database, limits }: SyncContext): Promise<Batch | null> {
     return database.transact(async (transaction) => {
         if (await isPushDeferred(transaction)) return null
-        const batch = await buildBatch(transaction, await getDeviceSetting(transaction, 'syncCursor'), limits.batchBytes)
+        const batch = await buildBatch(
+            transaction,
+            await getDeviceSetting(transaction, 'syncCursor'),
+            limits.batchBytes
+        )
         if (batch) await markSending(transaction, batch.items)
         return batch
     })

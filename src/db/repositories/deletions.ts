@@ -46,7 +46,7 @@ export function listRecentlyDeleted(reader: Reader): Promise<DeletedRecord[]> {
             UNION ALL
             SELECT 'dayLog', dayLogs.id, name, date, miles, dayLogs.deletedAt
             FROM dayLogs JOIN hikes ON hikes.id = hikeId
-            WHERE dayLogs.deletedAt IS NOT NULL AND hikes.deletedAt IS NULL
+            WHERE dayLogs.deletedAt IS NOT NULL AND hikes.deletedAt IS NULL AND NOT (isEstimated AND notes = '')
          )
          SELECT deleted.*, IIF(
             EXISTS (SELECT 1 FROM outbox WHERE outbox.recordId = deleted.id),

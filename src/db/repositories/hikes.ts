@@ -26,6 +26,7 @@ export interface SaveHikeInput extends ActivationOptions {
     removedSectionIds?: readonly string[]
     /** Logs to add in the same transaction, such as the estimated days of a past hike. */
     dayLogs?: readonly NewDayLog[]
+    removedDayLogIds?: readonly string[]
     baseUpdatedAt?: string | null
     draftKey?: string
 }
@@ -73,6 +74,7 @@ async function writeHike(transaction: Transaction, input: SaveHikeInput): Promis
     await writeRecords(transaction, 'hike', [{ id, values, baseUpdatedAt }])
     await writeSections(transaction, id, input.sections ?? [])
     await deleteRecords(transaction, 'section', input.removedSectionIds ?? [])
+    await deleteRecords(transaction, 'dayLog', input.removedDayLogIds ?? [])
     await writeNewDayLogs(transaction, id, input.dayLogs ?? [])
     await removeDraft(transaction, input.draftKey)
     return {
