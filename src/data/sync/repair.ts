@@ -40,6 +40,8 @@ export async function enqueueEverything(transaction: Transaction): Promise<void>
             records.map((record) => toRepairChange(entity, record))
         )
     }
+    // These items have no base, so an edit that was merged into one would be exempt from conflict detection.
+    await transaction.run('UPDATE outbox SET wasSent = 1')
     await transaction.run(
         `UPDATE photos SET uploadState = 'pending', uploadAttempts = 0, nextUploadAt = NULL, uploadRejection = NULL
          WHERE localPath IS NOT NULL`
