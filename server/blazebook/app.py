@@ -13,19 +13,25 @@ from blazebook.accounts.registration import register_accounts
 from blazebook.blueprints import SECURITY_SCHEME_NAME
 from blazebook.config import Settings, build_flask_config
 from blazebook.errors import ErrorBody, handle_validation_error, register_error_handlers
+from blazebook.exports.registration import register_exports
 from blazebook.extensions import compress, db, limiter, login_manager, mail, migrate, socketio
 from blazebook.jobs import create_celery_app
 from blazebook.locations.registration import register_locations
+from blazebook.media import routes as media_routes
 from blazebook.notifications.gateway import PushGateway
 from blazebook.notifications.registration import register_notifications
 from blazebook.pages import routes as page_routes
+from blazebook.request import ApiRequest
 from blazebook.share_links.registration import register_share_links
 from blazebook.social.registration import register_social
+from blazebook.sync.registration import register_sync
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 
 class BlazebookApp(OpenAPI):
+    request_class = ApiRequest
+
     def log_exception(self, exc_info: tuple[type, BaseException, TracebackType] | tuple[None, None, None]) -> None:
         # Flask's own message includes the path, which holds the token of a share, reset or download link.
         self.logger.error("Exception in %s [%s]", request.endpoint, request.method, exc_info=exc_info[1])
@@ -62,6 +68,9 @@ def create_app(
     register_error_handlers(app)
     app.register_api(health.blueprint)
     register_accounts(app)
+    register_sync(app)
+    app.register_api(media_routes.blueprint)
+    register_exports(app)
     register_social(app)
     register_locations(app)
     register_share_links(app)

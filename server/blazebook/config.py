@@ -59,7 +59,8 @@ def build_flask_config(settings: Settings) -> dict[str, object]:
             "pool_size": 10,
             # Statement parameters include notes, tokens and coordinates.
             "hide_parameters": True,
-            "connect_args": {"options": "-c timezone=UTC", "connect_timeout": 5},
+            # JIT compilation takes longer than any of the application's queries.
+            "connect_args": {"options": "-c timezone=UTC -c jit=off", "connect_timeout": 5},
         },
         "MAIL_SERVER": settings.mail_server,
         "MAIL_PORT": settings.mail_port,

@@ -50,6 +50,11 @@ class InvalidFieldsError(ApiError):
         super().__init__(422, "validation_failed", message, fields)
 
 
+class QueueUnavailableError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(503, "service_unavailable", "The job queue is unavailable; retry later.")
+
+
 def convert_validation_error(error: ValidationError) -> InvalidFieldsError:
     return InvalidFieldsError(
         {

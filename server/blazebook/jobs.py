@@ -4,6 +4,7 @@ import logging
 from typing import Any
 
 from celery import Celery, Task
+from celery.schedules import crontab
 from flask import Flask
 from kombu.exceptions import OperationalError
 
@@ -18,7 +19,7 @@ def create_celery_app(app: Flask, settings: Settings) -> Celery:
             with app.app_context():
                 return self.run(*args, **kwargs)
 
-    celery_app = Celery(app.name, task_cls=AppContextTask)
+    celery_app: Celery[Any] = Celery(app.name, task_cls=AppContextTask)
     celery_app.conf.update(
         broker_url=settings.redis_url,
         broker_transport_options={
@@ -31,6 +32,7 @@ def create_celery_app(app: Flask, settings: Settings) -> Celery:
         task_publish_retry=False,
         task_ignore_result=True,
         task_acks_late=True,
+        beat_schedule={},
         worker_prefetch_multiplier=1,
     )
     celery_app.set_default()
@@ -41,8 +43,13 @@ def enqueue_task(task: "Task[..., Any]", *args: object) -> bool:
     """Queue `task`, and return False instead of raising when the broker is unreachable."""
     try:
         # `argsrepr` keeps the arguments, which may be personal data, out of the worker's log.
-        task.apply_async(args, argsrepr="(...)")
+        task.s(*args).set(argsrepr="(...)").apply_async()
     except OperationalError:
         logger.error("Broker unreachable; task %s was not queued", task.name)
         return False
     return True
+
+
+def schedule_hourly(app: Flask, task: "Task[[], Any]", minute: int) -> None:
+    """Run `task` at `minute` past each hour. Unlike an interval, a crontab is unaffected by scheduler restarts."""
+    app.extensions["celery"].conf.beat_schedule[task.name] = {"task": task.name, "schedule": crontab(minute=minute)}

@@ -2,9 +2,11 @@
 
 from datetime import date
 from decimal import Decimal
+from io import BytesIO
 from uuid import uuid4
 
 from flask import current_app
+from PIL import Image
 from werkzeug.security import generate_password_hash
 
 from blazebook.accounts import service as account_service
@@ -13,6 +15,7 @@ from blazebook.accounts.models import Account, Privacy
 from blazebook.clock import get_current_time
 from blazebook.extensions import db
 from blazebook.logbook.models import DayLog, Hike, Milestone, Photo, Section, TrailGhost
+from blazebook.media.service import store_photo
 from blazebook.sync.changes import allocate_change_time
 
 PASSWORD = "correct horse battery"
@@ -74,3 +77,17 @@ def create_trail_ghost(account, **columns):
 def create_photo(account, **columns):
     """Create a photo record whose file is not uploaded."""
     return create_record(Photo, account.id, **{"width": 64, "height": 48} | columns)
+
+
+def create_image(size=(64, 48), image_format="JPEG", **save_options):
+    output = BytesIO()
+    Image.new("RGB", size, "seagreen").save(output, image_format, **save_options)
+    return output.getvalue()
+
+
+def create_uploaded_photo(account, **columns):
+    photo = create_photo(account, **columns | {"deleted_at": None})
+    store_photo(account.id, photo.id, BytesIO(create_image()))
+    photo.deleted_at = columns.get("deleted_at")
+    db.session.commit()
+    return photo

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from flask import Request, Response, after_this_request, current_app
+from flask import Request, Response, after_this_request, current_app, request
 from flask_login import current_user
 from itsdangerous import BadSignature, TimestampSigner
 
@@ -53,6 +53,10 @@ def hash_account_id(account_id: UUID) -> bytes:
     return hashlib.sha256(account_id.bytes).digest()
 
 
+def is_account_deleted(account_id: UUID) -> bool:
+    return db.session.get(AccountTombstone, hash_account_id(account_id)) is not None
+
+
 def resolve_token(token: str) -> AuthenticatedUser:
     """Return the user that `token` names, or raise a 401 `ApiError`."""
     try:
@@ -62,16 +66,18 @@ def resolve_token(token: str) -> AuthenticatedUser:
     account_id, auth_session_id = (UUID(part) for part in value.decode().split("."))
 
     auth_session = db.session.get(AuthSession, auth_session_id)
-    if auth_session is None and db.session.get(AccountTombstone, hash_account_id(account_id)):
+    if auth_session is None and is_account_deleted(account_id):
         raise ApiError(401, "account_deleted", "The account was deleted.")
     if auth_session is None or auth_session.account.deleted_at or get_current_time() - issued_at > TOKEN_LIFETIME:
         raise ApiError(401, "unauthorized", "The bearer token is expired or revoked.")
     return AuthenticatedUser(auth_session, issued_at)
 
 
-def load_user_from_request(request: Request) -> AuthenticatedUser | None:
-    token = request.authorization.token if request.authorization and request.authorization.type == "bearer" else None
-    return resolve_token(token) if token else None
+def load_user_from_request(incoming_request: Request) -> AuthenticatedUser | None:
+    authorization = incoming_request.authorization
+    if authorization is None or authorization.type != "bearer" or not authorization.token:
+        return None
+    return resolve_token(authorization.token)
 
 
 def renew_token(auth_session: AuthSession) -> None:
@@ -91,6 +97,9 @@ def require_authentication() -> None:
         raise ApiError(401, "unauthorized", "The Authorization header must hold a bearer token.")
     if get_current_time() - current_user.token_issued_at > TOKEN_RENEWAL_AGE:
         renew_token(get_current_auth_session())
+    if request.method != "GET":
+        # A body can take minutes to arrive; return the database connection to the pool before reading it.
+        db.session.commit()
 
 
 def get_current_auth_session() -> AuthSession:

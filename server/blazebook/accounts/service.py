@@ -11,7 +11,6 @@ from sqlalchemy.exc import IntegrityError
 from werkzeug.security import check_password_hash, generate_password_hash
 
 from blazebook.accounts.models import Account, AuthSession, DistanceUnit, Privacy, Profile
-from blazebook.accounts.signals import auth_sessions_revoked
 from blazebook.clock import EPOCH, get_current_time
 from blazebook.errors import ApiError
 from blazebook.extensions import db
@@ -83,10 +82,8 @@ def verify_credentials(email: str, password: str) -> Account:
 
 def revoke_auth_sessions(account_id: UUID, *conditions: ColumnElement[bool]) -> None:
     """Delete the account's auth sessions that match `conditions`, and commit the transaction."""
-    statement = delete(AuthSession).where(AuthSession.account_id == account_id, *conditions)
-    auth_session_ids = list(db.session.scalars(statement.returning(AuthSession.id)))
+    db.session.execute(delete(AuthSession).where(AuthSession.account_id == account_id, *conditions))
     db.session.commit()
-    auth_sessions_revoked.send(account_id, auth_session_ids=auth_session_ids)
 
 
 def change_password(auth_session: AuthSession, current_password: str, new_password: str) -> None:

@@ -24,3 +24,7 @@ class DataExport(Base):
     requested_at: Mapped[datetime] = mapped_column(default=get_current_time)
     expires_at: Mapped[datetime]
     size_bytes: Mapped[int | None] = mapped_column(BigInteger)
+
+    @property
+    def is_expired(self) -> bool:
+        return self.expires_at <= get_current_time()

@@ -23,6 +23,10 @@ class SyncedRecord(Base):
     # Set while a deleted row can still be restored.
     erasure_due_at: Mapped[datetime | None]
 
+    @property
+    def is_erased(self) -> bool:
+        return self.deleted_at is not None and self.erasure_due_at is None
+
 
 def create_sync_indexes() -> tuple[Index, Index]:
     return (
