@@ -2,7 +2,7 @@
 
 from flask import Response, make_response, render_template, request
 
-PAGE_PATH_PREFIXES = ("/u/", "/s/")
+PAGE_PATH_PREFIXES = ("/u/", "/s/", "/avatars/")
 
 
 def is_page_request() -> bool:

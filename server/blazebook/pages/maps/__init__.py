@@ -1,0 +1,1 @@
+"""Draws a route on outlines of the world, for an inline SVG."""

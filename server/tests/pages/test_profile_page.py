@@ -1,0 +1,123 @@
+from datetime import UTC, datetime, timedelta
+from urllib.parse import quote
+
+import pytest
+
+from tests.builders import create_account, create_day_log, create_hike, create_milestone, create_uploaded_photo
+from tests.pages.builders import create_ping
+from tests.pages.helpers import NOW, TODAY, create_daily_logs, get_text, parse_page
+
+
+@pytest.fixture
+def account():
+    return create_account("Moss", profile_visibility="public", location_visibility="broad", sharing_enabled=True)
+
+
+@pytest.fixture
+def open_profile(account, anonymous_client):
+    return lambda: anonymous_client.get("/u/Moss")
+
+
+def test_hero_shows_bio_lifetime_miles_and_hike_counts(account, hike, open_profile):
+    account.profile.bio = "Slow uphill."
+    create_daily_logs(hike, [10, 20])
+    create_day_log(create_hike(account, status="completed"), miles=45)
+
+    assert get_text(open_profile(), "[data-section=hero]") == (
+        "Moss Slow uphill. 75.0 lifetime miles 1 completed 1 active 0 planned"
+    )
+
+
+def test_active_hike_shows_progress_and_miles_of_today(hike, open_profile):
+    create_daily_logs(hike, [30, 20])
+
+    assert get_text(open_profile(), "[data-section=active-hike]") == (
+        "On the trail · day 2 AT 2026 Appalachian Trail · northbound · 20.0 mi today "
+        "50.0 of 200.0 miles 25% of the way 150.0 mi to go"
+    )
+
+
+def test_milestone_keeps_its_calendar_date_in_any_time_zone(account, open_profile):
+    account.profile.time_zone = "Pacific/Kiritimati"
+    create_milestone(account, achieved_at=datetime(2026, 3, 16, 12, tzinfo=UTC))
+
+    assert get_text(open_profile(), "[data-section=timeline] li") == "100 lifetime miles Mar 16"
+
+
+def test_private_and_unknown_names_get_the_same_404(account, open_profile, anonymous_client):
+    account.privacy.profile_visibility = "private"
+
+    private, unknown = open_profile(), anonymous_client.get("/u/Nobody")
+
+    assert (private.status_code, private.text, private.headers) == (404, unknown.text, unknown.headers)
+
+
+def test_deleted_account_is_not_found(account, open_profile):
+    account.deleted_at = NOW
+
+    assert open_profile().status_code == 404
+
+
+@pytest.mark.parametrize(
+    "trail_name", ["Two Spoons", "Zoë Ångström", "AC/DC", "/Slash/", "a//b", "Who?#1 100%", "Mr. O'Neil+1", "山の猫 🥾"]
+)
+def test_trail_name_with_special_characters_resolves(anonymous_client, trail_name):
+    create_account(trail_name, profile_visibility="public")
+
+    assert get_text(anonymous_client.get(f"/u/{quote(trail_name, safe='')}"), "h1") == trail_name
+
+
+def test_trail_name_ignores_case_and_unicode_form(anonymous_client):
+    create_account("Zoë", profile_visibility="public")
+
+    assert get_text(anonymous_client.get("/u/ZOE\N{COMBINING DIAERESIS}"), "h1") == "Zoë"
+
+
+def test_trail_name_with_nul_is_not_found(anonymous_client):
+    assert anonymous_client.get("/u/Mo%00ss").status_code == 404
+
+
+@pytest.mark.parametrize(("visibility", "expected"), [("broad", True), ("tramily", False)])
+def test_map_shows_only_broad_pings(account, open_profile, visibility, expected):
+    create_ping(account, visibility=visibility)
+
+    assert bool(parse_page(open_profile()).select(".map-card")) == expected
+
+
+def test_map_is_hidden_while_sharing_is_off(account, open_profile):
+    create_ping(account, visibility="broad")
+    account.privacy.sharing_enabled = False
+
+    assert parse_page(open_profile()).select(".map-card") == []
+
+
+def test_map_starts_with_the_active_hike(account, open_profile):
+    create_hike(account, start_date=TODAY - timedelta(days=20))
+    for day_count, latitude in [(300, 20), (15, 35), (0, 36.6)]:
+        create_ping(account, lat=latitude, lng=-82, visibility="broad", recorded_at=NOW - timedelta(days=day_count))
+
+    assert len(parse_page(open_profile()).select(".map-wide g.map-dots circle")) == 1
+
+
+def test_journal_is_never_shown(account, hike, open_profile):
+    day_log = create_day_log(hike, date=TODAY, notes="Two milkshakes", camp_name="Saunders Shelter")
+    photo = create_uploaded_photo(account, day_log_id=day_log.id)
+
+    html = open_profile().text
+
+    assert [text for text in ("Two milkshakes", "Saunders Shelter", str(photo.id)) if text in html] == []
+
+
+@pytest.mark.parametrize(("profile_visibility", "expected"), [("public", 200), ("private", 404)])
+def test_avatar_follows_the_profile_visibility(account, anonymous_client, profile_visibility, expected):
+    account.profile.avatar_photo_id = create_uploaded_photo(account).id
+    account.privacy.profile_visibility = profile_visibility
+
+    assert anonymous_client.get(f"/avatars/{account.id}").status_code == expected
+
+
+def test_photo_of_another_account_is_not_served_as_an_avatar(account, anonymous_client):
+    other_account = create_account()
+    other_account.profile.avatar_photo_id = account.profile.avatar_photo_id = create_uploaded_photo(other_account).id
+
+    assert anonymous_client.get(f"/avatars/{account.id}").status_code == 404
