@@ -18,6 +18,8 @@ function createProject(platform) {
         roots: ['<rootDir>/src'],
         testMatch: ['**/__tests__/**/*.test.tsx'],
         setupFilesAfterEnv: ['<rootDir>/src/test/jestSetup.ts'],
+        // Node's Request and Response read their bodies through these.
+        fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
         transformIgnorePatterns: [
             `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
             '/node_modules/react-native-reanimated/plugin/',

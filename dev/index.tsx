@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo'
 import { AppRoot } from '@/AppRoot'
 import type { Adapters } from '@/adapters/adapters'
 import { expoSqlite } from '@/adapters/expoSqlite'
+import { createAccountManager } from '@/data/account/accountManager'
 import { DatePicker } from './standIns/DatePicker'
 import { documents, imagePicker } from './standIns/filePickers'
 import { location } from './standIns/geolocation'
@@ -29,4 +30,6 @@ const adapters: Adapters = {
     sqlite: expoSqlite,
 }
 
-registerRootComponent(() => <AppRoot adapters={adapters} />)
+const accountManager = createAccountManager(adapters)
+
+registerRootComponent(() => <AppRoot adapters={adapters} accountManager={accountManager} />)

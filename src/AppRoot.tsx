@@ -1,13 +1,12 @@
 import { ExpoRoot } from 'expo-router'
-import type { Adapters } from '@/adapters/adapters'
-import { AdaptersContext } from '@/modules/core/session/useAdapters'
+import { AppServices, type AppServicesProps } from '@/modules/core/session/AppServices'
 
 const routes = require.context('../app')
 
-export function AppRoot({ adapters }: { adapters: Adapters }) {
+export function AppRoot(services: AppServicesProps) {
     return (
-        <AdaptersContext value={adapters}>
+        <AppServices {...services}>
             <ExpoRoot context={routes} />
-        </AdaptersContext>
+        </AppServices>
     )
 }

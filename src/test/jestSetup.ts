@@ -9,5 +9,6 @@ jest.mock('react-native-keyboard-controller', () => require('react-native-keyboa
 jest.mock('@react-native-async-storage/async-storage', () =>
     require('@react-native-async-storage/async-storage/jest/async-storage-mock')
 )
+jest.mock('socket.io-client', () => jest.requireActual('@/test/fakeSocket'))
 
 afterEach(() => jest.clearAllMocks())

@@ -12,11 +12,10 @@ export const backgroundTask: BackgroundTaskAdapter = {
 }
 
 /** Must be called at module scope: the operating system runs the task without mounting a view. */
-export function defineBackgroundTask(runTask: () => Promise<unknown>): void {
+export function defineBackgroundTask(runTask: () => Promise<boolean>): void {
     defineTask(TASK_NAME, async () => {
         try {
-            await runTask()
-            return BackgroundTaskResult.Success
+            return (await runTask()) ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed
         } catch (error) {
             console.warn(`Background task ${TASK_NAME} failed`, error)
             return BackgroundTaskResult.Failed

@@ -8,7 +8,7 @@ jest.mock('expo-background-task', () => ({
     registerTaskAsync: jest.fn(),
 }))
 
-function defineAndGetTask(runTask: () => Promise<unknown>) {
+function defineAndGetTask(runTask: () => Promise<boolean>) {
     defineBackgroundTask(runTask)
     const [name, execute] = jest.mocked(defineTask).mock.lastCall as unknown as [string, () => Promise<unknown>]
     return { name, execute }
@@ -20,9 +20,12 @@ it('registers the defined task at a 15-minute interval', async () => {
     expect(registerTaskAsync).toHaveBeenCalledWith(name, { minimumInterval: 15 })
 })
 
-it('reports success when the task resolves', async () => {
-    const { execute } = defineAndGetTask(async () => undefined)
-    expect(await execute()).toBe(BackgroundTaskResult.Success)
+it.each([
+    [true, BackgroundTaskResult.Success],
+    [false, BackgroundTaskResult.Failed],
+])('maps the task outcome %s to its result', async (hasSucceeded, expected) => {
+    const { execute } = defineAndGetTask(async () => hasSucceeded)
+    expect(await execute()).toBe(expected)
 })
 
 it('reports failure when the task rejects', async () => {

@@ -1,0 +1,26 @@
+import { Stack } from 'expo-router'
+import { ScreenErrorFallback } from '@/modules/core/navigation/ScreenErrorFallback'
+import { modalScreenOptions, stackScreenOptions } from '@/modules/core/navigation/screenOptions'
+import { AccountProvider } from '@/modules/core/session/AccountProvider'
+
+export const ErrorBoundary = ScreenErrorFallback
+export const unstable_settings = { anchor: '(tabs)' }
+
+const MODAL_ROUTES = ['hike-editor', 'day-editor', 'ghost-editor', 'profile-editor', 'account/share-link-editor']
+
+export default function SignedInLayout() {
+    return (
+        <AccountProvider>
+            <Stack screenOptions={stackScreenOptions} unstable_screenErrorBoundary={ScreenErrorFallback}>
+                <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+                {MODAL_ROUTES.map((name) => (
+                    <Stack.Screen key={name} name={name} options={modalScreenOptions} />
+                ))}
+                <Stack.Screen
+                    name="photo-viewer"
+                    options={{ presentation: 'fullScreenModal', animation: 'fade', headerShown: false }}
+                />
+            </Stack>
+        </AccountProvider>
+    )
+}

@@ -1,0 +1,22 @@
+import { router } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { sizes } from '@/constants/layout'
+import { useSyncSummary } from '../session/useSyncSummary'
+import { Pill } from './Pill'
+import { Touchable } from './Touchable'
+
+/** Says whether everything is backed up or how much is only on this phone, and opens the Sync screen. */
+export function SyncBadge() {
+    const { t } = useTranslation('sync')
+    const { label, icon, tone } = useSyncSummary()
+    return (
+        <Touchable aria-label={t('badge.label', { label })} onPress={() => router.push('/sync')} style={styles.target}>
+            <Pill label={label} icon={icon} tone={tone} />
+        </Touchable>
+    )
+}
+
+const styles = StyleSheet.create({
+    target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+})
