@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router'
+import { CelebrationProvider } from '@/modules/core/celebration/CelebrationProvider'
 import { ScreenErrorFallback } from '@/modules/core/navigation/ScreenErrorFallback'
 import { modalScreenOptions, stackScreenOptions } from '@/modules/core/navigation/screenOptions'
 import { AccountProvider } from '@/modules/core/session/AccountProvider'
@@ -11,16 +12,18 @@ const MODAL_ROUTES = ['hike-editor', 'day-editor', 'ghost-editor', 'profile-edit
 export default function SignedInLayout() {
     return (
         <AccountProvider>
-            <Stack screenOptions={stackScreenOptions} unstable_screenErrorBoundary={ScreenErrorFallback}>
-                <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
-                {MODAL_ROUTES.map((name) => (
-                    <Stack.Screen key={name} name={name} options={modalScreenOptions} />
-                ))}
-                <Stack.Screen
-                    name="photo-viewer"
-                    options={{ presentation: 'fullScreenModal', animation: 'fade', headerShown: false }}
-                />
-            </Stack>
+            <CelebrationProvider>
+                <Stack screenOptions={stackScreenOptions} unstable_screenErrorBoundary={ScreenErrorFallback}>
+                    <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+                    {MODAL_ROUTES.map((name) => (
+                        <Stack.Screen key={name} name={name} options={modalScreenOptions} />
+                    ))}
+                    <Stack.Screen
+                        name="photo-viewer"
+                        options={{ presentation: 'fullScreenModal', animation: 'fade', headerShown: false }}
+                    />
+                </Stack>
+            </CelebrationProvider>
         </AccountProvider>
     )
 }

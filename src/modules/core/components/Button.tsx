@@ -10,11 +10,13 @@ const variants = {
     primary: { foreground: 'onAccent', background: 'accent' },
     secondary: { foreground: 'accent', background: 'accentSoft' },
     neutral: { foreground: 'text', background: 'fill' },
+    surface: { foreground: 'accent', background: 'surface' },
     plain: { foreground: 'accent', background: null },
     danger: { foreground: 'onDanger', background: 'danger' },
     plainDanger: { foreground: 'danger', background: null },
     hero: { foreground: 'hero', background: 'heroAction' },
     plainHero: { foreground: 'onHero', background: null },
+    heroSecondary: { foreground: 'onHero', background: 'hero' },
 } as const satisfies Record<string, { foreground: ColorName; background: ColorName | null }>
 
 export type ButtonProps = {

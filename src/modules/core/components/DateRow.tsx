@@ -16,13 +16,15 @@ type Props = {
     /** Makes the date optional and adds a clear button. */
     onClear?: () => void
     placeholder?: string
+    /** The date that the picker opens on while `value` is null; `today` by default. */
+    initialDate?: string | null
     minimumDate?: string
     maximumDate?: string
     error?: string
 }
 
 /** A row of a Group that opens the platform's date picker. All dates are calendar dates (YYYY-MM-DD). */
-export function DateRow({ label, value, today, onChange, onClear, placeholder, error, ...range }: Props) {
+export function DateRow({ label, value, today, onChange, onClear, placeholder, initialDate, error, ...range }: Props) {
     const { t } = useTranslation()
     const { colors, scheme } = useTheme()
     const { DatePicker } = useAdapters()
@@ -45,6 +47,7 @@ export function DateRow({ label, value, today, onChange, onClear, placeholder, e
             <Row
                 title={label}
                 value={value ? formatRelativeDate(value, today) : (placeholder ?? t('dateRow.notSet'))}
+                valueColor={value ? 'text' : 'textSecondary'}
                 error={error}
                 hasChevron={!isClearable}
                 onPress={togglePicker}
@@ -64,7 +67,7 @@ export function DateRow({ label, value, today, onChange, onClear, placeholder, e
             {isOpen && (
                 <DatePicker
                     {...range}
-                    value={value ?? defaultDate}
+                    value={value ?? initialDate ?? defaultDate}
                     accessibilityLabel={label}
                     accentColor={colors.accent}
                     colorScheme={scheme}

@@ -16,9 +16,12 @@ type Props = Pick<PressableProps, 'role' | 'aria-label' | 'aria-checked' | 'disa
     /** Maximum line count of the title and of the subtitle; unlimited by default and with large text. */
     numberOfLines?: number
     value?: string | null
+    valueColor?: ColorName
     error?: string
     icon?: IconName
     leading?: ReactNode
+    /** Shown between the labels and the value. */
+    thumbnail?: ReactNode
     /** Non-interactive content at the end of the row. */
     trailing?: ReactNode
     /** A separate control at the end of the row, outside its pressable area. */
@@ -33,9 +36,11 @@ export function Row({
     subtitle,
     numberOfLines,
     value,
+    valueColor = 'textSecondary',
     error,
     icon,
     leading,
+    thumbnail,
     trailing,
     action,
     hasChevron,
@@ -45,7 +50,7 @@ export function Row({
     const isLargeText = useIsLargeText()
     const lineLimit = isLargeText ? undefined : numberOfLines
     const valueText = value ? (
-        <Text variant="callout" color="textSecondary" isTabular style={!isLargeText && styles.value}>
+        <Text variant="callout" color={valueColor} isTabular style={!isLargeText && styles.value}>
             {value}
         </Text>
     ) : null
@@ -64,6 +69,7 @@ export function Row({
                 ) : null}
                 {isLargeText && valueText}
             </View>
+            {thumbnail}
             {!isLargeText && valueText}
             {trailing}
             {hasChevron && (

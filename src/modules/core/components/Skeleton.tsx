@@ -50,6 +50,16 @@ export function SkeletonRows({ count = 4 }: { count?: number }) {
     )
 }
 
+/** The shape of a screen with a large card above a list. */
+export function HeroSkeleton() {
+    return (
+        <>
+            <SkeletonBlock height={240} radius={radii.lg} />
+            <SkeletonRows count={3} />
+        </>
+    )
+}
+
 const styles = StyleSheet.create({
     skeleton: { gap: spacing.xl },
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 10, paddingHorizontal: spacing.lg },
