@@ -21,8 +21,6 @@ export const SERVER_ENVIRONMENT = {
     DATABASE_URL: getDatabaseUrl(),
     REDIS_KEY_PREFIX: `blazebook-e2e-${API_PORT}`,
     MEDIA_DIRECTORY: path.join(OUTPUT_DIRECTORY, `media-${API_PORT}`),
-    // Every test signs up from the same address.
-    RATELIMIT_ENABLED: 'false',
 }
 
 export function findChromiumPath() {
