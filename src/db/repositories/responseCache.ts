@@ -17,8 +17,18 @@ export async function cacheResponse(database: Database, key: string, body: unkno
     )
 }
 
-export async function removeCachedResponses(database: Database, keyPrefix: string): Promise<void> {
-    await database.transact((transaction) =>
-        transaction.run('DELETE FROM responseCache WHERE instr(key, ?) = 1', [keyPrefix])
-    )
+/** Changes a cached body and keeps its `fetchedAt`. Does nothing if `key` is not cached. */
+export function updateCachedResponse<Body>(
+    database: Database,
+    key: string,
+    update: (body: Body) => Body
+): Promise<void> {
+    return database.transact(async (transaction) => {
+        const cached = await findCachedResponse<Body>(transaction, key)
+        if (cached === null) return
+        await transaction.run('UPDATE responseCache SET body = ? WHERE key = ?', [
+            JSON.stringify(update(cached.body)),
+            key,
+        ])
+    })
 }
