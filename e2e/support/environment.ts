@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process'
 import path from 'node:path'
+import { getDatabaseUrl } from '../../scripts/productionServer'
 
 export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..')
 export const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, '.output')
@@ -9,16 +10,10 @@ export const API_URL = `http://localhost:${API_PORT}`
 // No process listens here: each device answers the preview's requests from the exported files.
 export const PREVIEW_URL = `http://localhost:${API_PORT + 1}`
 
-function getDatabaseUrl() {
-    const url = new URL(process.env.DATABASE_URL ?? 'postgresql:///postgres')
-    url.pathname = `/blazebook_e2e_${API_PORT}`
-    return url.href
-}
-
 export const SERVER_ENVIRONMENT = {
     PORT: String(API_PORT),
     PUBLIC_URL: API_URL,
-    DATABASE_URL: getDatabaseUrl(),
+    DATABASE_URL: getDatabaseUrl(`blazebook_e2e_${API_PORT}`),
     REDIS_KEY_PREFIX: `blazebook-e2e-${API_PORT}`,
     MEDIA_DIRECTORY: path.join(OUTPUT_DIRECTORY, `media-${API_PORT}`),
 }
