@@ -6,7 +6,7 @@ interface DeviceSettings {
     lastRecordedPing: { lat: number; lng: number; recordedAt: string } | null
     lastPingSentAt: string | null
     /** The draft whose editor opened the camera or the library, in case the process dies behind it. */
-    photoPickerDraftKey: string | null
+    photoPickerRequest: { draftKey: string; editorHref: string; replacesPhotos: boolean } | null
     reportedTimeZone: string | null
     syncCursor: string | null
     lastSyncedAt: string | null
@@ -16,7 +16,7 @@ const DEFAULT_SETTINGS: DeviceSettings = {
     isLocationPaused: false,
     lastRecordedPing: null,
     lastPingSentAt: null,
-    photoPickerDraftKey: null,
+    photoPickerRequest: null,
     reportedTimeZone: null,
     syncCursor: null,
     lastSyncedAt: null,
