@@ -80,7 +80,7 @@ export function detectColumnMapping(headers: readonly string[], rows: readonly (
     type Column = (typeof columns)[number]
 
     const mapping: ColumnMapping = {}
-    function assignColumn(field: ImportField, isMatch: (column: Column) => boolean): void {
+    function assignFirstMatch(field: ImportField, isMatch: (column: Column) => boolean): void {
         if (mapping[field] !== undefined) return
         const column = columns.find(
             (candidate) => !Object.values(mapping).includes(candidate.index) && isMatch(candidate)
@@ -90,18 +90,32 @@ export function detectColumnMapping(headers: readonly string[], rows: readonly (
 
     for (const field of IMPORT_FIELDS) {
         for (const pattern of HEADER_PATTERNS[field]) {
-            assignColumn(field, (column) => pattern.test(column.header) && !column.hasPlaceNames)
+            assignFirstMatch(field, (column) => pattern.test(column.header) && !column.hasPlaceNames)
         }
-        if (field === 'date') assignColumn('date', (column) => column.hasDates)
+        if (field === 'date') assignFirstMatch('date', (column) => column.hasDates)
     }
-    assignColumn('campName', (column) => END_LOCATION_HEADER.test(column.header) && column.hasPlaceNames)
+    assignFirstMatch('campName', (column) => END_LOCATION_HEADER.test(column.header) && column.hasPlaceNames)
     if (mapping.distance === undefined && mapping.endMarker === undefined) {
-        assignColumn('endMarker', (column) => RUNNING_TOTAL_HEADER.test(column.header) && isAscending(column.numbers))
+        assignFirstMatch(
+            'endMarker',
+            (column) => RUNNING_TOTAL_HEADER.test(column.header) && isAscending(column.numbers)
+        )
     }
-    if (mapping.endMarker === undefined) assignColumn('distance', (column) => RUNNING_TOTAL_HEADER.test(column.header))
+    if (mapping.endMarker === undefined)
+        assignFirstMatch('distance', (column) => RUNNING_TOTAL_HEADER.test(column.header))
     return mapping
 }
 
 function isAscending(numbers: readonly number[]): boolean {
     return numbers.every((value, index) => value >= (numbers[index - 1] ?? value))
+}
+
+/** Returns `mapping` with `field` read from `columnIndex`, which no other field then uses. */
+export function assignColumn(
+    mapping: ColumnMapping,
+    field: ImportField,
+    columnIndex: number | undefined
+): ColumnMapping {
+    const otherEntries = Object.entries(mapping).filter(([, index]) => index !== columnIndex)
+    return { ...Object.fromEntries(otherEntries), [field]: columnIndex }
 }

@@ -16,6 +16,8 @@ export type ImportPlan = {
     missingColumn: 'date' | 'distance' | null
     ambiguousDate: AmbiguousDate | null
     isYearMissing: boolean
+    /** Whether some distance depends on `settings.unit`. */
+    isUnitMissing: boolean
     zeroStartRowNumber: number | null
 }
 
@@ -26,6 +28,7 @@ const EMPTY_PLAN: ImportPlan = {
     missingColumn: null,
     ambiguousDate: null,
     isYearMissing: false,
+    isUnitMissing: false,
     zeroStartRowNumber: null,
 }
 
@@ -50,15 +53,15 @@ export function planImport(table: CsvTable, settings: ImportSettings, loggedDate
     if (mapping.distance === undefined && mapping.endMarker === undefined) {
         return { ...EMPTY_PLAN, missingColumn: 'distance' }
     }
-    const { rows: unsortedRows, ambiguousDate, isYearMissing } = readRows(table, settings)
-    if (ambiguousDate && !settings.dateOrder) return { ...EMPTY_PLAN, ambiguousDate, isYearMissing }
+    const { rows: unsortedRows, ...questions } = readRows(table, settings)
+    if (questions.ambiguousDate && !settings.dateOrder) return { ...EMPTY_PLAN, ...questions }
 
     const sortedRows = sortRowsByDate(unsortedRows)
     const { rows, zeroStartRowNumber } =
         mapping.startMarker === undefined
             ? deriveStartMarkers(sortedRows)
             : { rows: sortedRows, zeroStartRowNumber: null }
-    return { ...EMPTY_PLAN, ...partitionRows(rows, loggedDates), ambiguousDate, isYearMissing, zeroStartRowNumber }
+    return { ...EMPTY_PLAN, ...partitionRows(rows, loggedDates), ...questions, zeroStartRowNumber }
 }
 
 function partitionRows(

@@ -1,4 +1,4 @@
-import { convertToMiles } from '../distance'
+import { convertToMiles, type DistanceUnit } from '../distance'
 import { countKnownHeaders, DISTANCE_FIELDS, getHeaderUnit, type ImportField } from './columns'
 import { type DateParts, detectDateOrder, isAmbiguousDate, parseDateCell, resolveDates } from './dateCells'
 import {
@@ -17,28 +17,39 @@ const SUMMARY_LABEL = /^(grand |sub ?|week(ly)? )?(totals?|sum|average|avg|mean)
 /** A date that is valid in both orders, with the date that each order gives. */
 export type AmbiguousDate = { rowNumber: number; value: string; monthFirst: string; dayFirst: string }
 
-type RowContext = { headers: string[]; settings: ImportSettings; decimalSeparator: DecimalSeparator | null }
+type RowContext = {
+    headerUnits: (DistanceUnit | null)[]
+    settings: ImportSettings
+    decimalSeparator: DecimalSeparator | null
+}
 
 function getCell(row: CsvRow, settings: ImportSettings, field: ImportField): string {
     const columnIndex = settings.mapping[field]
     return columnIndex === undefined ? '' : (row.cells[columnIndex] ?? '')
 }
 
-/** Converts each row of `table` to values, and reports what the dates leave open. */
+/** Converts each row of `table` to values, and reports what the file leaves open. */
 export function readRows(
     table: CsvTable,
     settings: ImportSettings
-): { rows: RowValues[]; ambiguousDate: AmbiguousDate | null; isYearMissing: boolean } {
+): { rows: RowValues[]; ambiguousDate: AmbiguousDate | null; isYearMissing: boolean; isUnitMissing: boolean } {
     const dateParts = table.rows.map((row) => parseDateCell(getCell(row, settings, 'date')))
     const detectedOrder = detectDateOrder(dateParts.filter((parts) => parts !== null))
     const dates = resolveDates(dateParts, detectedOrder ?? settings.dateOrder, settings.firstYear)
     const distanceCells = table.rows.flatMap((row) => DISTANCE_FIELDS.map((field) => getCell(row, settings, field)))
-    const context = { headers: table.headers, settings, decimalSeparator: detectDecimalSeparator(distanceCells) }
+    const context = {
+        headerUnits: table.headers.map(getHeaderUnit),
+        settings,
+        decimalSeparator: detectDecimalSeparator(distanceCells),
+    }
 
     return {
         rows: table.rows.map((row, index) => readRow(row, dates[index] ?? null, context)),
         ambiguousDate: detectedOrder ? null : findAmbiguousDate(table.rows, dateParts, settings),
         isYearMissing: dateParts.some((parts) => parts?.year === null),
+        isUnitMissing: DISTANCE_FIELDS.some((field) =>
+            table.rows.some((row) => readDistance(row, field, context)?.unit === null)
+        ),
     }
 }
 
@@ -74,15 +85,17 @@ function readRow(row: CsvRow, date: string | null, context: RowContext): RowValu
     return { ...values, exclusion: findSkip(row, values) ?? findProblem(row, values, context) }
 }
 
-function readMiles(
-    row: CsvRow,
-    field: ImportField,
-    { headers, settings, decimalSeparator }: RowContext
-): number | null {
+/** A cell's own unit takes precedence over its header's. Zero is the same in both units. */
+function readDistance(row: CsvRow, field: ImportField, { headerUnits, settings, decimalSeparator }: RowContext) {
     const cell = parseDistanceCell(getCell(row, settings, field), decimalSeparator)
     if (!cell) return null
-    const headerUnit = getHeaderUnit(headers[settings.mapping[field] ?? -1] ?? '')
-    return convertToMiles(cell.value, cell.unit ?? headerUnit ?? settings.unit)
+    const headerUnit = headerUnits[settings.mapping[field] ?? -1] ?? null
+    return { value: cell.value, unit: cell.value === 0 ? settings.unit : (cell.unit ?? headerUnit) }
+}
+
+function readMiles(row: CsvRow, field: ImportField, context: RowContext): number | null {
+    const distance = readDistance(row, field, context)
+    return distance && convertToMiles(distance.value, distance.unit ?? context.settings.unit)
 }
 
 function findSkip({ rowNumber, cells }: CsvRow, values: RowValues): SkippedRow | null {
@@ -97,7 +110,7 @@ function findSkip({ rowNumber, cells }: CsvRow, values: RowValues): SkippedRow |
 
 function findProblem(row: CsvRow, values: RowValues, context: RowContext): RowProblem | null {
     const { rowNumber } = row
-    const extraCell = row.cells.slice(context.headers.length).find(Boolean)
+    const extraCell = row.cells.slice(context.headerUnits.length).find(Boolean)
     if (extraCell) return { rowNumber, code: 'tooManyCells', value: extraCell }
     if (!values.date) {
         const value = getCell(row, context.settings, 'date')

@@ -1,0 +1,1 @@
+export { DayLogEditorScreen as default } from '@/modules/dayLogs/screens/DayLogEditorScreen'

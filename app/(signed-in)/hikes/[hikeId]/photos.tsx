@@ -1,0 +1,1 @@
+export { PhotoGridScreen as default } from '@/modules/history/screens/PhotoGridScreen'

@@ -1,0 +1,55 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import { useState } from 'react'
+import { type UseFormReturn, useForm, useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { formatDistance, getMaxDailyDistance } from '@/domain/distance'
+import type { Payload } from '@/domain/records'
+import { describeValidationMessage } from '@/modules/core/formatting/describeValidationMessage'
+import { createDayLogFormSchema, type DayLogFormValues, type FormDistances, readDistances } from '../dayLogForm'
+import type { EditorSource } from '../loadEditorSource'
+
+type Field = keyof DayLogFormValues
+type Form = UseFormReturn<DayLogFormValues, unknown, Payload<'dayLog'>>
+
+export type DayLogForm = Pick<Form, 'handleSubmit' | 'trigger'> & {
+    values: DayLogFormValues
+    distances: FormDistances
+    change: (changes: Partial<DayLogFormValues>) => void
+    getError: (field: Field) => string | undefined
+    /** Shows that the date's other logs, which total `loggedMiles`, leave no room for this distance. */
+    setDateLimitError: (loggedMiles: number) => void
+}
+
+export function useDayLogForm({ original, saved, draft }: EditorSource): DayLogForm {
+    const { t } = useTranslation('dayLogs')
+    const [resolver] = useState(() => zodResolver(createDayLogFormSchema(original)))
+    const form = useForm({ defaultValues: (draft ?? saved).values, resolver })
+    const values = useWatch({ control: form.control }) as DayLogFormValues
+    const { errors } = form.formState
+    const { unit } = values
+    const limit = `${getMaxDailyDistance(unit)} ${unit}`
+
+    function change(changes: Partial<DayLogFormValues>): void {
+        for (const [field, value] of Object.entries(changes)) form.setValue(field as Field, value)
+        // The markers and the distance depend on each other, so a change can resolve another field's error.
+        const invalidFields = Object.keys(errors) as Field[]
+        if (invalidFields.length > 0) void form.trigger(invalidFields)
+    }
+
+    function getError(field: Field): string | undefined {
+        const message = errors[field]?.message
+        if (message === 'required') return t('errors.distanceRequired')
+        if (message === 'dailyMilesTooLarge') return t('errors.overDailyLimit', { limit })
+        if (message === 'endMileBeforeStartMile' && values.isDescending) return t('errors.endAfterStart')
+        return describeValidationMessage(message)
+    }
+
+    function setDateLimitError(loggedMiles: number): void {
+        const message = t('errors.overDateLimit', { limit, logged: formatDistance(loggedMiles, unit) })
+        form.setError('distance', { message })
+    }
+
+    const { handleSubmit, trigger } = form
+    const distances = readDistances(values, original)
+    return { values, distances, change, getError, setDateLimitError, handleSubmit, trigger }
+}
