@@ -1,7 +1,7 @@
 export type DistanceUnit = 'mi' | 'km'
 
 export const MAX_DAILY_MILES = 60
-const MAX_NERO_MILES = 10
+export const MAX_NERO_MILES = 10
 const KILOMETERS_PER_MILE = 1.609344
 
 /** Converts miles to an integer count of hundredths, on which arithmetic is exact. */

@@ -49,7 +49,7 @@ export function DetailFields({ form, source, autoFocusEndMarker }: Props) {
                 value={date}
                 today={today}
                 minimumDate={MIN_CALENDAR_DATE}
-                maximumDate={date > today ? date : today}
+                maximumDate={today}
                 onChange={(selectedDate) => form.change({ date: selectedDate })}
                 error={form.getError('date')}
             />

@@ -9,8 +9,7 @@ import { Text } from '@/modules/core/components/Text'
 import { Touchable } from '@/modules/core/components/Touchable'
 import { formatDate } from '@/modules/core/formatting/dates'
 import { useContentStyle } from '@/modules/core/hooks/useContentStyle'
-import { useRefreshControl } from '@/modules/core/hooks/useRefreshControl'
-import { useAccount } from '@/modules/core/session/useAccount'
+import { useSyncRefreshControl } from '@/modules/core/hooks/useSyncRefreshControl'
 import { useToday } from '@/modules/core/session/useToday'
 import { useTheme } from '@/modules/core/theme/ThemeProvider'
 
@@ -24,7 +23,7 @@ export function PhotoGrid({ hikeId, photos, onEndReached }: Props) {
     const router = useRouter()
     const today = useToday()
     const contentStyle = useContentStyle()
-    const refreshControl = useRefreshControl(useAccount().sync.syncNow)
+    const refreshControl = useSyncRefreshControl()
 
     return (
         <FlatList

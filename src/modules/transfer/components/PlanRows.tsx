@@ -43,7 +43,7 @@ export function ProblemRows({ problems, isSkipped, onSkipChange }: ProblemProps)
                     title={t('problems.skip', { count })}
                     subtitle={t('problems.skipHint')}
                     value={isSkipped}
-                    onValueChange={onSkipChange}
+                    onChange={onSkipChange}
                 />
             }
         />
