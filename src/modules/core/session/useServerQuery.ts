@@ -1,6 +1,14 @@
-import { hashKey, type QueryKey, type UseQueryOptions, type UseQueryResult, useQuery } from '@tanstack/react-query'
+import {
+    hashKey,
+    type QueryClient,
+    type QueryKey,
+    type UseQueryOptions,
+    type UseQueryResult,
+    useQuery,
+} from '@tanstack/react-query'
 import type { ApiClient } from '@/data/api/client'
-import { cacheResponse, findCachedResponse } from '@/db/repositories/responseCache'
+import type { Database } from '@/db/database'
+import { cacheResponse, findCachedResponse, updateCachedResponse } from '@/db/repositories/responseCache'
 import { SERVER_QUERY_KEY } from './queryClient'
 import { useAccount } from './useAccount'
 
@@ -44,4 +52,20 @@ export function useServerQuery<Data, Selected = Data>(
             return data
         },
     })
+}
+
+/** Edits the stored copies of the responses whose key starts with `key`, and keeps their fetch times. */
+export async function updateServerResponses<Data>(
+    queryClient: QueryClient,
+    database: Database,
+    key: QueryKey,
+    update: (data: Data) => Data
+): Promise<void> {
+    const queryKey = [...SERVER_QUERY_KEY, ...key]
+    await queryClient.cancelQueries({ queryKey })
+    await updateCachedResponse(database, hashKey(key), update)
+    for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
+        const options = { updatedAt: query.state.dataUpdatedAt }
+        queryClient.setQueryData<Data>(query.queryKey, (data) => data && update(data), options)
+    }
 }
