@@ -1,0 +1,1 @@
+export { BlockedHikersScreen as default } from '@/modules/settings/screens/BlockedHikersScreen'

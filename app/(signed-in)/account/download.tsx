@@ -1,0 +1,1 @@
+export { DownloadDataScreen as default } from '@/modules/settings/screens/DownloadDataScreen'

@@ -1,0 +1,1 @@
+export { ShareLinkEditorScreen as default } from '@/modules/settings/screens/ShareLinkEditorScreen'

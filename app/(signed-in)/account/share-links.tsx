@@ -1,0 +1,1 @@
+export { ShareLinksScreen as default } from '@/modules/settings/screens/ShareLinksScreen'
