@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router'
 import { CelebrationProvider } from '@/modules/core/celebration/CelebrationProvider'
+import { EditorRecovery } from '@/modules/core/editing/EditorRecovery'
 import { ScreenErrorFallback } from '@/modules/core/navigation/ScreenErrorFallback'
 import { modalScreenOptions, stackScreenOptions } from '@/modules/core/navigation/screenOptions'
 import { AccountProvider } from '@/modules/core/session/AccountProvider'
@@ -23,6 +24,7 @@ export default function SignedInLayout() {
                         options={{ presentation: 'fullScreenModal', animation: 'fade', headerShown: false }}
                     />
                 </Stack>
+                <EditorRecovery />
             </CelebrationProvider>
         </AccountProvider>
     )

@@ -13,7 +13,7 @@ type Options = {
     onPicked: (photo: PhotoAttachment) => void
     /** The number of photos that the library lets the user select. */
     selectionLimit?: number
-    /** Lets `useEditorRecovery` reopen the editor if Android kills the process behind the picker. */
+    /** Lets `EditorRecovery` reopen the editor if Android kills the process behind the picker. */
     recovery?: { draft: DraftHandle; editorHref: Extract<Href, string>; replacesPhotos?: boolean }
 }
 

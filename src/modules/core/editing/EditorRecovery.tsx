@@ -29,7 +29,7 @@ async function recoverPickedPhotos({ database, photos }: Account, imagePicker: I
 }
 
 /** Reopens the editor that was open when Android killed the process behind the camera. Mount it once, signed in. */
-export function useEditorRecovery(): void {
+export function EditorRecovery() {
     const account = useAccount()
     const { imagePicker } = useAdapters()
     const router = useRouter()
@@ -37,4 +37,6 @@ export function useEditorRecovery(): void {
     useEffect(() => {
         recoverPickedPhotos(account, imagePicker).then((href) => href && router.push(href), console.warn)
     }, [account, imagePicker, router])
+
+    return null
 }
