@@ -28,7 +28,7 @@ type DayLogActions = {
 
 /** Saves, deletes or cancels the log, and closes the editor. After a failure the editor stays open, unchanged. */
 export function useDayLogActions({ source, form, photos, draft }: Editor): DayLogActions {
-    const { t } = useTranslation('dayLogs')
+    const { t } = useTranslation(['dayLogs', 'common'])
     const router = useRouter()
     const confirm = useConfirm()
     const celebrate = useCelebrate()
@@ -67,7 +67,7 @@ export function useDayLogActions({ source, form, photos, draft }: Editor): DayLo
         const isConfirmed = await confirm({
             title: t('delete.title'),
             message: t('delete.message'),
-            confirmLabel: t('delete.action'),
+            confirmLabel: t('common:actions.delete'),
             isDestructive: true,
         })
         if (!isConfirmed) return
