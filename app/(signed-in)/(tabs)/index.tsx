@@ -1,0 +1,1 @@
+export { HikesScreen as default } from '@/modules/hikes/screens/HikesScreen'

@@ -1,0 +1,1 @@
+export { HikeEditorScreen as default } from '@/modules/hikes/screens/HikeEditorScreen'

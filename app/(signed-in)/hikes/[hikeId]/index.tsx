@@ -1,0 +1,1 @@
+export { HikeDetailScreen as default } from '@/modules/hikes/screens/HikeDetailScreen'

@@ -1,0 +1,28 @@
+import { useLocalSearchParams } from 'expo-router'
+import { findEditableHike } from '@/db/queries/hikes'
+import { findDraft } from '@/db/repositories/drafts'
+import { QueryState } from '@/modules/core/components/QueryState'
+import { Screen } from '@/modules/core/components/Screen'
+import { useEditorSource } from '@/modules/core/editing/useDraft'
+import { MissingHike } from '../components/MissingHike'
+import type { HikeFormValues } from '../editor/formValues'
+import { HikeEditorForm } from '../editor/HikeEditorForm'
+
+export function HikeEditorScreen() {
+    const { hikeId } = useLocalSearchParams<{ hikeId?: string }>()
+    const draftKey = `hike:${hikeId ?? 'new'}`
+    const query = useEditorSource([draftKey], async (database) => ({
+        stored: hikeId ? await findEditableHike(database, hikeId) : null,
+        restoredDraft: await findDraft<HikeFormValues>(database, draftKey),
+    }))
+
+    return (
+        <Screen>
+            <QueryState query={query}>
+                {(source) =>
+                    hikeId && !source.stored ? <MissingHike /> : <HikeEditorForm draftKey={draftKey} {...source} />
+                }
+            </QueryState>
+        </Screen>
+    )
+}
