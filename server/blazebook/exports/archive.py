@@ -1,5 +1,5 @@
 from collections.abc import Iterator
-from typing import Any, BinaryIO
+from typing import BinaryIO
 from uuid import UUID
 from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile
 
@@ -9,34 +9,10 @@ from werkzeug.utils import secure_filename
 
 from blazebook.accounts.models import Account
 from blazebook.exports.hike_csv import encode_hike_csv
+from blazebook.exports.records import collect_records
 from blazebook.extensions import db
 from blazebook.logbook.models import DayLog, Hike, Photo
 from blazebook.media.storage import PhotoSize, get_photo_path
-from blazebook.sync.entities import ENTITIES, Entity
-from blazebook.sync.schemas import create_record_change
-
-
-def list_entity_records(entity: Entity, account_id: UUID) -> list[dict[str, Any]]:
-    """List the entity's records, including deleted ones that can still be restored."""
-    model = entity.model
-    records = db.session.scalars(select(model).where(model.owner_id == account_id).order_by(model.changed_at))
-    return [
-        {
-            "id": record.id,
-            **create_record_change(entity, record).payload.model_dump(mode="json"),
-            "updatedAt": record.updated_at,
-            "deletedAt": record.deleted_at,
-        }
-        for record in records
-        if not record.is_erased
-    ]
-
-
-def collect_records(account: Account) -> dict[str, object]:
-    return {
-        "account": {"id": account.id, "email": account.email, "createdAt": account.created_at},
-        **{entity.name.value: list_entity_records(entity, account.id) for entity in ENTITIES.values()},
-    }
 
 
 def generate_hike_files(account_id: UUID) -> Iterator[tuple[str, bytes]]:
