@@ -51,7 +51,7 @@ def run_worker() -> None:
     media_directory = DevSettings().media_directory
     media_directory.mkdir(parents=True, exist_ok=True)
     exec_module(
-        *("celery", "--app", "dev.wsgi:celery_app", "--quiet", "worker", "--concurrency", "1"),
+        *("celery", "--app", "dev.wsgi:celery_app", "--quiet", "worker", "--pool", "solo"),
         *("--without-mingle", "--without-gossip", "--beat", "--schedule", str(media_directory / "celerybeat")),
     )
 

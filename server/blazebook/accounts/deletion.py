@@ -8,7 +8,7 @@ from blazebook.accounts.service import revoke_auth_sessions
 from blazebook.accounts.signals import account_deleted
 from blazebook.clock import get_current_time
 from blazebook.extensions import db
-from blazebook.media.storage import delete_account_files
+from blazebook.media.storage import delete_directory, get_account_directory
 from blazebook.sync.changes import lock_account
 
 
@@ -25,7 +25,7 @@ def mark_account_deleted(account_id: UUID) -> None:
 def erase_marked_accounts() -> None:
     for account_id in db.session.scalars(select(Account.id).where(Account.deleted_at.is_not(None))).all():
         # Files first: after a failure, the remaining row makes the next sweep try again.
-        delete_account_files(account_id)
+        delete_directory(get_account_directory(account_id))
         db.session.execute(delete(Account).where(Account.id == account_id))
         db.session.commit()
 

@@ -15,7 +15,7 @@ from blazebook.config import get_settings
 from blazebook.exports.archive import write_archive
 from blazebook.exports.models import DataExport, ExportStatus
 from blazebook.extensions import db
-from blazebook.media.storage import get_account_directory, open_atomically
+from blazebook.media.storage import delete_directory, get_account_directory, open_atomically
 from blazebook.sync.changes import lock_account
 
 BUILD_TIMEOUT = timedelta(hours=1)
@@ -56,7 +56,8 @@ def find_downloadable_export(token: str) -> DataExport | None:
 
 
 def delete_export(export: DataExport) -> None:
-    get_archive_path(export).unlink(missing_ok=True)
+    # The directory may also hold the partial file of a worker that was killed.
+    delete_directory(get_archive_path(export).parent)
     db.session.delete(export)
     db.session.flush()
 

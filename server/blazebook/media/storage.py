@@ -65,6 +65,6 @@ def delete_photo_files(account_id: UUID, photo_id: UUID) -> None:
         get_photo_path(account_id, photo_id, size).unlink(missing_ok=True)
 
 
-def delete_account_files(account_id: UUID) -> None:
+def delete_directory(directory: Path) -> None:
     with suppress(FileNotFoundError):
-        shutil.rmtree(get_account_directory(account_id))
+        shutil.rmtree(directory)

@@ -7,7 +7,7 @@ from queue import Queue
 import pytest
 from aiosmtpd.controller import Controller
 
-from tests.processes import TIMEOUT_SECONDS, build_environment, reserve_port, run_worker
+from dev.processes import TIMEOUT_SECONDS, build_environment, reserve_port, run_worker
 
 
 class Mailbox:

@@ -6,8 +6,8 @@ import pytest
 import requests
 
 from blazebook.accounts.authentication import start_auth_session
+from dev.processes import TIMEOUT_SECONDS, build_environment, reserve_port, run_api
 from tests.builders import PASSWORD, create_account, create_image, create_photo
-from tests.processes import TIMEOUT_SECONDS, build_environment, reserve_port, run_api
 from tests.sync_client import build_hike_item
 
 
