@@ -12,7 +12,8 @@ BAR_WIDTH_RATIO = 0.76
 # A rest day keeps a sliver of a bar, which tells it from a day without a log.
 MIN_BAR_HEIGHT = 2.5
 AXIS_WIDTH = 9
-GRIDLINE_STEP = 10
+GRIDLINE_STEP = 5
+MAX_GRIDLINE_COUNT = 5
 
 
 @dataclass(frozen=True)
@@ -41,8 +42,9 @@ def build_chart(daily_miles: list[DailyMiles], max_day_count: int, formatter: Fo
         return None
     days = [day for day in daily_miles if (daily_miles[-1].date - day.date).days < max_day_count]
     column_width = (100 - AXIS_WIDTH) / max((days[-1].date - days[0].date).days + 1, MIN_COLUMN_COUNT)
-    max_distance = max(formatter.convert_miles(max(day.miles for day in days)), Decimal(GRIDLINE_STEP))
-    step = GRIDLINE_STEP * math.ceil(max_distance / GRIDLINE_STEP / 4)
+    longest_distance = formatter.convert_miles(max(day.miles for day in days)) or 1
+    step = GRIDLINE_STEP * math.ceil(longest_distance / GRIDLINE_STEP / MAX_GRIDLINE_COUNT)
+    max_distance = step * math.ceil(longest_distance / step)
 
     def get_height(distance: Decimal | int) -> float:
         return round(float(100 * distance / max_distance), 1)
@@ -57,7 +59,5 @@ def build_chart(daily_miles: list[DailyMiles], max_day_count: int, formatter: Fo
             )
             for day in days
         ],
-        gridlines=[
-            Gridline(value, round(100 - get_height(value), 1)) for value in range(0, int(max_distance) + 1, step)
-        ],
+        gridlines=[Gridline(value, round(100 - get_height(value), 1)) for value in range(0, max_distance + 1, step)],
     )

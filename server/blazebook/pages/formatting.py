@@ -44,12 +44,15 @@ class Formatter:
         """Format a straight-line distance as a whole number of the hiker's unit."""
         return f"{round(kilometers / self.kilometers_per_unit)} {self.unit_name}"
 
-    def format_date(self, day: date, pattern: str = "MMM d") -> str:
+    def format_date(self, day: date, pattern: str = "MMM\N{NO-BREAK SPACE}d") -> str:
         """Format `day` with the CLDR `pattern`, adding the year unless it is the current one."""
         return format_date(day, pattern if day.year == self.today.year else f"{pattern}, y", LOCALE)
 
     def format_month(self, day: date, pattern: str = "MMM y") -> str:
         return format_date(day, pattern, LOCALE)
+
+    def format_local_date(self, time: datetime) -> str:
+        return self.format_date(time.astimezone(self.now.tzinfo).date())
 
     def format_local_time(self, time: datetime) -> str:
         local_time = time.astimezone(self.now.tzinfo)
@@ -59,6 +62,6 @@ class Formatter:
     def format_age(self, time: datetime) -> str:
         age = self.now - time
         if age < timedelta(minutes=2):
-            return "just now"
+            return "moments ago"
         # A threshold of 2 keeps "36 hours ago" and "10 days ago", which a worried reader needs, from being rounded.
         return format_timedelta(-age, threshold=2, add_direction=True, locale=LOCALE)

@@ -5,7 +5,7 @@ from datetime import datetime
 
 from blazebook.locations.queries import list_route
 from blazebook.pages.formatting import Formatter
-from blazebook.pages.maps.drawing import MapDrawing, draw_map
+from blazebook.pages.maps.drawing import MapDrawing, Waypoint, draw_map
 from blazebook.pages.maps.towns import NearestTown, find_nearest_town
 from blazebook.visibility import Access
 
@@ -27,7 +27,7 @@ def build_location(access: Access, formatter: Formatter) -> Location | None:
     if not pings:
         return None
     latest = pings[0]
-    positions = tuple((ping.lng, ping.lat) for ping in pings)
+    waypoints = tuple(Waypoint(ping.lng, ping.lat, formatter.format_local_date(ping.recorded_at)) for ping in pings)
     nearest_town = find_nearest_town(latest.lng, latest.lat)
     town = nearest_town.town if nearest_town else None
     return Location(
@@ -35,6 +35,6 @@ def build_location(access: Access, formatter: Formatter) -> Location | None:
         nearest_town=nearest_town,
         maps_url=f"https://www.google.com/maps/search/?api=1&query={latest.lat:.5f}%2C{latest.lng:.5f}",
         drawings={
-            name: draw_map(positions, size, town, formatter.kilometers_per_unit) for name, size in MAP_SIZES.items()
+            name: draw_map(waypoints, size, town, formatter.kilometers_per_unit) for name, size in MAP_SIZES.items()
         },
     )

@@ -79,5 +79,6 @@ def render_share_month(link: ShareLink, access: Access, month: date) -> str | No
         hike=hike,
         days=build_days(progress, month_days, access),
         months=list_months(progress),
+        has_journal=access.can_view_journal,
         current_month=month,
     )

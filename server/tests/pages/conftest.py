@@ -1,8 +1,8 @@
 import pytest
 
 from tests.builders import create_account, create_hike
-from tests.pages.builders import create_share_link
 from tests.pages.helpers import NOW
+from tests.sharing.builders import create_share_link
 
 
 @pytest.fixture(autouse=True)

@@ -5,7 +5,7 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from blazebook.pages.maps.atlas import clip_regions
-from blazebook.pages.maps.drawing import draw_map
+from blazebook.pages.maps.drawing import Waypoint, draw_map
 from blazebook.pages.maps.towns import find_nearest_town
 from blazebook.pages.maps.viewport import Viewport, find_longitude_range
 
@@ -13,7 +13,12 @@ SIZE = (640, 470)
 
 
 def draw_route(*positions, kilometers_per_unit=1):
-    return draw_map(positions, SIZE, None, kilometers_per_unit)
+    return draw_map(
+        tuple(Waypoint(*position, f"Day {index}") for index, position in enumerate(positions)),
+        SIZE,
+        None,
+        kilometers_per_unit,
+    )
 
 
 def test_pings_on_both_sides_of_the_antimeridian_span_a_fifth_of_a_degree():
@@ -45,6 +50,15 @@ def test_map_labels_its_region_and_towns(position, expected_region, expected_tow
 
     assert expected_region in [label.text for label in drawing.region_labels]
     assert expected_town in [label.text for label in drawing.town_labels]
+
+
+def test_earlier_days_are_labelled_with_their_dates():
+    drawing = draw_route((10, 46), (10, 45.5), (10, 45))
+
+    assert {label.text: label.dot for label in drawing.date_labels} == {
+        "Day 1": drawing.dots[0],
+        "Day 2": drawing.dots[1],
+    }
 
 
 def test_single_position_is_centered():

@@ -2,8 +2,8 @@ import pytest
 from sqlalchemy.exc import OperationalError
 
 from tests.builders import create_day_log, create_hike, create_milestone, create_section, create_uploaded_photo
-from tests.pages.builders import create_ping, create_share_link
 from tests.pages.helpers import TODAY, get_text, parse_page
+from tests.sharing.builders import create_ping, create_share_link
 
 MARKUP = '"><x-injected a="{{7*7}}">'
 PAGE_PATHS = ["/u/{trail_name}", "/s/{token}", "/s/{token}/days/2026/4"]
@@ -17,11 +17,11 @@ def open_page(account, anonymous_client):
     hike = create_hike(account, name=MARKUP, trail_name=f"Appalachian Trail {MARKUP}")
     section = create_section(hike, name=MARKUP)
     create_milestone(account, kind="section_completed", hike_id=hike.id, section_id=section.id)
-    create_ping(account, lat=36.634, lng=-81.784, visibility="broad")
+    create_ping(account, lat=36.634, lng=-81.784)
     photo = create_uploaded_photo(
         account, day_log_id=create_day_log(hike, date=TODAY, notes=MARKUP, camp_name=MARKUP).id
     )
-    token = create_share_link(account, label=MARKUP, includes_journal=True).token
+    token = create_share_link(account, includes_journal=True).token
     return lambda path: anonymous_client.get(path.format(trail_name=MARKUP, token=token, photo_id=photo.id))
 
 

@@ -3,6 +3,8 @@
 import math
 from dataclasses import dataclass
 from functools import lru_cache
+from itertools import islice
+from typing import NamedTuple
 
 import numpy as np
 import shapely
@@ -21,9 +23,17 @@ MIN_DOT_DISTANCE = 16
 CONTROL_MARGIN = 12
 MAX_SCALE_BAR_WIDTH = 96
 LOCATOR_SPAN_KILOMETERS = 2800
-PIXELS_PER_TOWN_LABEL = 22_000
+PIXELS_PER_TOWN_LABEL = 20_000
+MAX_DATE_LABEL_COUNT = 4
+DATE_TEXT_GAP = 12
 
 Pixel = tuple[int, int]
+
+
+class Waypoint(NamedTuple):
+    longitude: float
+    latitude: float
+    date_text: str
 
 
 @dataclass(frozen=True)
@@ -55,6 +65,7 @@ class MapDrawing:
     marker: Pixel
     region_labels: list[Label]
     town_labels: list[Label]
+    date_labels: list[Label]
     scale_bar: ScaleBar
     locator: Locator
 
@@ -71,14 +82,14 @@ def format_outlines(regions: list[Region]) -> str:
     return "".join(f"{format_path(shapely.get_coordinates(ring)[:-1])}z" for ring in rings)
 
 
-def select_dots(route: Points) -> list[Pixel]:
-    """Return the earlier positions of `route` (newest first) that are far enough apart to be told apart."""
+def select_dots(route: Points) -> dict[int, Pixel]:
+    """Return, by index, the earlier positions of `route` (newest first) that are far enough apart to be told apart."""
     pixels: list[Pixel] = [(x, y) for x, y in np.rint(route).astype(int).tolist()]
-    selected = pixels[:1]
-    for pixel in pixels[1:]:
-        if math.dist(pixel, selected[-1]) >= MIN_DOT_DISTANCE:
-            selected.append(pixel)
-    return selected[1:]
+    dots, previous = {}, pixels[0]
+    for index, pixel in enumerate(pixels):
+        if math.dist(pixel, previous) >= MIN_DOT_DISTANCE:
+            dots[index] = previous = pixel
+    return dots
 
 
 def draw_scale_bar(viewport: Viewport, kilometers_per_unit: float, x: int) -> ScaleBar:
@@ -100,30 +111,30 @@ def draw_locator(viewport: Viewport, latest_position: Points, route: Points) -> 
     return Locator(x, y, size, format_outlines(clip_regions(select_layer(inset), inset)))
 
 
-def place_labels(
-    layout: LabelLayout, regions: list[Region], nearest_town: Town | None
-) -> tuple[list[Label], list[Label]]:
-    """Return (region labels, town labels). `nearest_town` goes first, because the map's caption names it."""
-    town_labels = []
-    if nearest_town and (
-        label := layout.place_town(nearest_town) or layout.place_town(nearest_town, MARKER_RADIUS + 4)
-    ):
-        town_labels.append(label)
-    region_labels = layout.place_regions(regions)
-    max_town_count = layout.viewport.width * layout.viewport.height // PIXELS_PER_TOWN_LABEL
-    for town in list_prominent_towns(layout.viewport):
-        if len(town_labels) <= max_town_count and town != nearest_town and (label := layout.place_town(town)):
-            town_labels.append(label)
-    return region_labels, town_labels
+def place_dates(layout: LabelLayout, dots: dict[int, Pixel], waypoints: tuple[Waypoint, ...]) -> list[Label]:
+    """Label the last dot of each earlier day, spreading at most `MAX_DATE_LABEL_COUNT` along the route."""
+    dots_by_date: dict[str, Pixel] = {}
+    for index, dot in dots.items():
+        if waypoints[index].date_text != waypoints[0].date_text:
+            dots_by_date.setdefault(waypoints[index].date_text, dot)
+    stride = math.ceil(len(dots_by_date) / MAX_DATE_LABEL_COUNT) or 1
+    candidates = list(dots_by_date.items())[::-stride]
+    return [label for text, dot in candidates if (label := layout.place_point(text, *dot, DATE_TEXT_GAP))]
+
+
+def place_towns(layout: LabelLayout, excluded_town: Town | None) -> list[Label]:
+    max_count = layout.viewport.width * layout.viewport.height // PIXELS_PER_TOWN_LABEL
+    labels = (layout.place_town(town) for town in list_prominent_towns(layout.viewport) if town != excluded_town)
+    return list(islice(filter(None, labels), max_count))
 
 
 # An open page asks for the same map every minute.
 @lru_cache(maxsize=256)
 def draw_map(
-    positions: tuple[tuple[float, float], ...], size: Pixel, nearest_town: Town | None, kilometers_per_unit: float
+    waypoints: tuple[Waypoint, ...], size: Pixel, nearest_town: Town | None, kilometers_per_unit: float
 ) -> MapDrawing:
-    """Draw `positions`, (longitude, latitude) pairs with the newest first, on a map of `size` pixels."""
-    points = np.array(positions, dtype=np.float64)
+    """Draw `waypoints`, newest first, on a map of `size` pixels."""
+    points = np.array([(waypoint.longitude, waypoint.latitude) for waypoint in waypoints], dtype=np.float64)
     viewport = Viewport.fit(points, *size, ROUTE_PADDING, MIN_SPAN_KILOMETERS)
     route = viewport.project(points)
     x, y = round(route[0, 0]), round(route[0, 1])
@@ -139,7 +150,15 @@ def draw_map(
     ]
     # The first point is repeated because a line needs two.
     line = shapely.LineString(np.vstack([route[:1], route])).simplify(0.5, preserve_topology=False)
-    region_labels, town_labels = place_labels(LabelLayout(viewport, line, reserved), regions, nearest_town)
+    dots = select_dots(route)
+    # Labels are placed in order of importance. The caption names the nearest town, which may lie under the marker.
+    layout = LabelLayout(viewport, line, reserved)
+    nearest_label = nearest_town and (
+        layout.place_town(nearest_town) or layout.place_town(nearest_town, MARKER_RADIUS + 4)
+    )
+    date_labels = place_dates(layout, dots, waypoints)
+    region_labels = layout.place_regions(regions)
+    town_labels = ([nearest_label] if nearest_label else []) + place_towns(layout, nearest_town)
 
     return MapDrawing(
         width=viewport.width,
@@ -147,10 +166,11 @@ def draw_map(
         land_path=format_outlines(regions),
         county_path=format_outlines(clip_regions("counties", viewport)) if shows_counties else "",
         route_path=format_path(shapely.get_coordinates(line)),
-        dots=select_dots(route),
+        dots=list(dots.values()),
         marker=(x, y),
         region_labels=region_labels,
         town_labels=town_labels,
+        date_labels=date_labels,
         scale_bar=scale_bar,
         locator=locator,
     )

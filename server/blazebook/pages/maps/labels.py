@@ -11,7 +11,7 @@ from blazebook.pages.maps.towns import Town
 from blazebook.pages.maps.viewport import Viewport
 
 # Upper estimates for the type sizes in map.css, in pixels.
-TOWN_CHARACTER_WIDTH = 6.6
+POINT_CHARACTER_WIDTH = 6.6
 REGION_CHARACTER_WIDTH = 10.0
 LINE_HEIGHT = 14
 TOWN_TEXT_GAP = 7
@@ -20,14 +20,14 @@ LABEL_SPACING = 9
 REGION_GRID_STEP = 20
 MAX_REGION_LABEL_COUNT = 10
 # (text anchor, x direction, y direction), in order of preference.
-TOWN_TEXT_PLACEMENTS = (("start", 1, 0), ("end", -1, 0), ("middle", 0, 1), ("middle", 0, -1))
+POINT_TEXT_PLACEMENTS = (("start", 1, 0), ("end", -1, 0), ("middle", 0, 1), ("middle", 0, -1))
 
 Rectangle = tuple[float, float, float, float]
 
 
 @dataclass(frozen=True)
 class Label:
-    """`anchor` is the SVG `text-anchor` of `text` at (`x`, `y`). A town also has a `dot` at its position."""
+    """`anchor` is the SVG `text-anchor` of `text` at (`x`, `y`). `dot` is the point that it names, if any."""
 
     text: str
     x: int
@@ -56,17 +56,20 @@ class LabelLayout:
         self.occupied.append((left - spacing, top - spacing, right + spacing, bottom + spacing))
         return True
 
-    def place_town(self, town: Town, gap: int = TOWN_TEXT_GAP) -> Label | None:
-        """Label `town` to its right, left, below or above, `gap` pixels from its position."""
-        x, y = self.viewport.project(np.array([[town.longitude, town.latitude]]))[0].tolist()
+    def place_point(self, text: str, x: float, y: float, gap: int) -> Label | None:
+        """Label the point (`x`, `y`) to its right, left, below or above, `gap` pixels away."""
         if min(x, y, self.viewport.width - x, self.viewport.height - y) < EDGE_MARGIN:
             return None
-        width = len(town.name) * TOWN_CHARACTER_WIDTH
-        for anchor, x_sign, y_sign in TOWN_TEXT_PLACEMENTS:
+        width = len(text) * POINT_CHARACTER_WIDTH
+        for anchor, x_sign, y_sign in POINT_TEXT_PLACEMENTS:
             text_x, text_y = x + x_sign * gap, y + y_sign * (gap + LINE_HEIGHT / 2 - 2)
             if self.reserve(text_x + x_sign * width / 2, text_y, width):
-                return Label(town.name, round(text_x), round(text_y), anchor, (round(x), round(y)))
+                return Label(text, round(text_x), round(text_y), anchor, (round(x), round(y)))
         return None
+
+    def place_town(self, town: Town, gap: int = TOWN_TEXT_GAP) -> Label | None:
+        x, y = self.viewport.project(np.array([[town.longitude, town.latitude]]))[0].tolist()
+        return self.place_point(town.name, x, y, gap)
 
     def place_region(self, region: Region) -> Label | None:
         """Label `region` at the free point nearest to its centroid where the text lies within it."""

@@ -54,7 +54,7 @@
         --separator: #2c322e;
         --muted: #2c322e;
         --accent: #7cc79b;
-        --accent-soft: #41624f;
+        --accent-soft: #4a745b;
         --accent-background: #28362e;
         --on-accent: #0b2416;
         --hero: #1a3b2c;
@@ -104,7 +104,7 @@ h3, strong { font-size: inherit; font-weight: 600; }
     color: var(--on-hero);
 }
 
-.footer { padding-block: 40px 28px; text-align: center; }
+.footer { padding-block: 40px 28px; text-align: center; text-wrap: balance; }
 
 .button {
     display: inline-flex;

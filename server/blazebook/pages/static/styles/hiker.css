@@ -22,10 +22,12 @@
 .progress ::-webkit-progress-value { border-radius: 5px; background: var(--bar); }
 .progress ::-moz-progress-bar { border-radius: 5px; background: var(--bar); }
 .progress-notes { display: flex; justify-content: space-between; gap: 16px; margin-top: 8px; color: var(--text-secondary); font-size: 0.875rem; }
+.progress-notes .icon { vertical-align: text-bottom; }
 
 .news { display: flex; flex-wrap: wrap; align-items: center; gap: 14px 32px; margin-top: -40px; padding: 18px 20px; box-shadow: 0 6px 24px rgb(12 28 20 / 10%); }
 .news-contact { display: flex; align-items: center; gap: 14px; }
-.news blockquote { flex: 1 1 380px; min-width: 0; padding-left: 16px; border-left: 3px solid var(--accent-soft); font: 600 1.1875rem/1.35 var(--font-display); }
+.news-contact p { text-wrap: balance; }
+.news blockquote { flex: 1 1 380px; min-width: 0; padding-left: 16px; border-left: 3px solid var(--accent-soft); font: 600 clamp(1.0625rem, 3vw, 1.1875rem)/1.35 var(--font-display); }
 
 .avatar { display: grid; flex: none; place-items: center; width: 48px; height: 48px; border-radius: 50%; background: var(--accent); color: var(--on-accent); font-weight: 600; object-fit: cover; }
 
@@ -54,10 +56,20 @@
 .notice { display: flex; align-items: center; gap: 14px; padding: 18px 20px; }
 .notice h2 { font: inherit; font-weight: 600; }
 
+.empty-state { padding-bottom: 32px; text-align: center; }
+.empty-state svg { display: block; background: var(--accent-background); }
+.empty-state h2 { margin: 26px 20px 6px; font-size: 1.375rem; line-height: 1.25; text-wrap: balance; }
+.empty-state p { max-width: 46ch; margin-inline: auto; padding-inline: 20px; color: var(--text-secondary); }
+.scene-sun { fill: #f0c07a; }
+.scene-far { fill: var(--accent-soft); }
+.scene-near { fill: #3d7659; }
+.scene-trees { fill: var(--hero); }
+.scene-trail { fill: none; stroke: var(--cream); stroke-width: 3; stroke-linecap: round; stroke-dasharray: 0 8; }
+
 .pace { display: flex; flex-direction: column; gap: 18px; }
-.figures { display: grid; grid-template-columns: repeat(3, minmax(0, 1fr)); gap: 16px 12px; }
+.figures { display: grid; grid-template-columns: repeat(3, minmax(0, 1fr)); gap: 16px 8px; }
 .figures div { display: flex; flex-direction: column-reverse; justify-content: flex-end; }
-.figures dt { color: var(--text-secondary); font-size: 0.8125rem; line-height: 1.3; }
+.figures dt { color: var(--text-secondary); font-size: clamp(0.75rem, 3.4vw, 0.8125rem); line-height: 1.3; }
 .figures dd { font-size: 1.25rem; font-weight: 600; }
 .figures small { color: var(--text-secondary); font-size: 0.8125rem; font-weight: 400; }
 
@@ -87,13 +99,18 @@
 }
 
 .photos { display: grid; grid-template-columns: repeat(3, minmax(0, 1fr)); gap: 6px; }
+.photos-1 { grid-template-columns: minmax(0, 1fr); }
+.photos-2, .photos-4 { grid-template-columns: repeat(2, minmax(0, 1fr)); }
 .photo { display: block; overflow: hidden; width: 100%; padding: 0; border: 0; border-radius: var(--radius-small); background: var(--muted); cursor: zoom-in; }
 .photo img { display: block; width: 100%; aspect-ratio: 4 / 3; object-fit: cover; }
+.photos-1 .photo img { aspect-ratio: 16 / 9; }
 .photo:hover { filter: brightness(0.94); }
 .lightbox { width: 100%; height: 100%; padding: 0; border: 0; background: rgb(8 10 9 / 96%); }
 .lightbox img { display: block; width: 100%; height: 100%; object-fit: scale-down; }
 .lightbox .button { position: absolute; top: 16px; right: 16px; }
 
+.month { margin-top: 20px; }
+body:has(.month) .container { max-width: 760px; }
 .months { display: flex; flex-wrap: wrap; align-items: center; gap: 8px; margin: 14px 0; }
 .months p { margin: 0 4px; }
 .months a { display: grid; place-items: center; min-height: 44px; padding: 0 16px; border-radius: 22px; background: var(--surface); font-size: 0.875rem; font-weight: 600; text-decoration: none; }
@@ -109,7 +126,7 @@
 .blaze { flex: none; width: 10px; height: 20px; border: 1.5px solid var(--accent-soft); border-radius: 2px; }
 .section-finished .blaze { border-color: var(--accent); background: var(--accent); }
 
-.medals { display: grid; grid-template-columns: repeat(4, minmax(0, 1fr)); gap: 6px; padding: 20px 12px; color: var(--text-secondary); font-size: 0.75rem; text-align: center; }
+.medals { display: grid; grid-template-columns: repeat(4, minmax(0, 1fr)); gap: 6px; margin: 16px -6px 0; color: var(--text-secondary); font-size: 0.75rem; text-align: center; }
 .medal { display: grid; place-items: center; max-width: 68px; aspect-ratio: 1; margin: 0 auto 8px; border: 2px solid var(--separator); border-radius: 50%; font: 600 1rem var(--font-display); }
 .medal small { display: block; margin-top: -2px; font: 0.625rem Inter, sans-serif; }
 .medal-earned { border: 3px solid var(--accent); background: var(--accent); box-shadow: inset 0 0 0 1.5px var(--surface); color: var(--on-accent); }

@@ -5,9 +5,10 @@
     --water: #c9dde3;
     --shore: #d8e7ea;
     --border: #b0b7a2;
-    --county: #dadeca;
+    --county: #d7dcc6;
     --town: #444c45;
     --region: #636b5a;
+    --frame: #ffffff;
     display: flex;
     flex-direction: column;
 }
@@ -15,12 +16,13 @@
 @media (prefers-color-scheme: dark) {
     .map-card {
         --land: #252d27;
-        --water: #14212a;
-        --shore: #182933;
+        --water: #15262f;
+        --shore: #1a2f39;
         --border: #55625a;
         --county: #2f3932;
         --town: #c6cdc4;
         --region: #98a395;
+        --frame: #465149;
     }
 }
 
@@ -40,6 +42,7 @@
 .map-regions { fill: var(--region); font-size: 11px; letter-spacing: 2px; text-transform: uppercase; }
 .map-towns { fill: var(--town); font-size: 12px; }
 .map-towns circle { fill: var(--land); stroke: var(--town); stroke-width: 1.25; }
+.map-dates { fill: var(--accent); font-size: 11px; font-weight: 600; }
 .map-route { fill: none; stroke: var(--accent); stroke-width: 3; stroke-linecap: round; stroke-dasharray: 0 6.5; }
 .map-dots { fill: var(--accent); stroke: var(--surface); stroke-width: 2; }
 .map-halo { fill: var(--accent); opacity: 0.18; }
@@ -49,7 +52,7 @@
 .map .map-scale text { fill: var(--town); stroke: none; font-size: 11px; }
 .map-locator-water { fill: var(--water); }
 .map-locator-land { fill: var(--land); stroke: var(--border); stroke-width: 0.5; }
-.map-locator-frame { fill: none; stroke: var(--surface); stroke-width: 3; }
+.map-locator-frame { fill: none; stroke: var(--frame); stroke-width: 3; }
 
 .map-caption { display: flex; flex: 1; flex-wrap: wrap; align-items: center; gap: 12px 16px; padding: 16px 20px; }
 .map-caption > div { flex: 999 1 240px; min-width: 0; }

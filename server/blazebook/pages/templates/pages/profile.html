@@ -1,5 +1,5 @@
 {% extends "pages/hiker.html" %}
-{% from "pages/parts/hiker.html" import render_news, render_notice %}
+{% from "pages/parts/hiker.html" import render_empty_state, render_news %}
 {% from "pages/parts/map.html" import render_location %}
 {% from "pages/parts/progress.html" import render_progress_bar, render_total, render_trail %}
 {% from "pages/parts/resume.html" import render_hikes, render_medals, render_timeline %}
@@ -48,7 +48,7 @@
             </section>
             {% endif %}
             {% if location %}{{ render_location(location, hiker) }}{% endif %}
-            {% if not resume.hikes %}{{ render_notice("no-hike", "hiking", "No hikes yet", "Their hikes will appear here once they add one.") }}{% endif %}
+            {% if not resume.hikes %}{{ render_empty_state("no-hike", "No hikes yet", "Their hikes will appear here once they add one.") }}{% endif %}
             {{ render_hikes("Completed hikes", "flag-checkered", completed_hikes, format) }}
             {{ render_hikes("Planned hikes", "calendar-blank-outline", planned_hikes, format) }}
         </div>

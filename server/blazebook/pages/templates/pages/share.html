@@ -1,9 +1,9 @@
 {% extends "pages/hiker.html" %}
 {% from "pages/parts/days.html" import render_days, render_months %}
-{% from "pages/parts/hiker.html" import render_news, render_notice %}
+{% from "pages/parts/hiker.html" import render_empty_state, render_news, render_notice %}
 {% from "pages/parts/map.html" import render_location %}
 {% from "pages/parts/pace.html" import render_pace %}
-{% from "pages/parts/progress.html" import render_progress_bar, render_sections, render_total, render_trail %}
+{% from "pages/parts/progress.html" import render_finish_bar, render_progress_bar, render_sections, render_total, render_trail %}
 
 {% set format, hike, statistics = hiker.format, progress and progress.hike, progress and progress.statistics %}
 {% set days_until_start = (hike.start_date - format.today).days if hike and hike.start_date else -1 %}
@@ -33,7 +33,7 @@
             </div>
             {% if hike %}{{ render_total(hike, format) }}{% endif %}
         </div>
-        {% if hike and hike.status != "completed" %}{{ render_progress_bar(statistics, format) }}{% endif %}
+        {% if hike %}{{ render_finish_bar(progress, format) if hike.status == "completed" else render_progress_bar(statistics, format) }}{% endif %}
     </div>
 </div>
 
@@ -50,17 +50,17 @@
     <div class="layout">
         <div class="stack">
             {% if not hike %}
-                {{ render_notice("no-hike", "hiking", "No hike yet", "Keep this link. Their progress will appear here once they set out.") }}
+                {{ render_empty_state("no-hike", "No hike yet", "Keep this link. Their progress will appear here once they set out.") }}
             {% elif not days and hike.status != "completed" %}
                 {% set heading = "Setting out " ~ format.format_date(hike.start_date, "EEEE, MMMM d") if days_until_start >= 0 else "No days logged yet" %}
-                {{ render_notice("no-days", "calendar-blank-outline", heading, "Keep this link. Each day’s distance will appear here whenever their phone has signal.") }}
+                {{ render_empty_state("no-days", heading, "Keep this link. Each day’s distance will appear here whenever their phone has signal.") }}
             {% endif %}
             {% if location and not days %}{{ render_location(location, hiker) }}{% endif %}
             {% if days and not location and hike.status == "active" %}
                 {{ render_notice("no-location", "map-marker-off-outline", "No location to show", "A map appears here when they share their location.") }}
             {% endif %}
             {% if days %}
-            <section data-section="days">
+            <section data-section="{{ 'journal' if has_journal else 'days' }}">
                 <h2 class="section-title">{{ "Journal" if has_journal else "The last days" if hike.status == "completed" else "Recent days" }}</h2>
                 {{ render_days(days, format, token) }}
                 {% if progress.days | length > days | length %}{{ render_months(months, format, token) }}{% endif %}

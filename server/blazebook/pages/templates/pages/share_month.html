@@ -11,13 +11,13 @@
     <div class="container">
         <a class="back-link" href="{{ url_for('pages.show_share_page', token=token) }}">{{ render_icon("chevron-left") }} Latest news</a>
         <h1>{{ self.title() }}</h1>
-        <p class="hero-subtitle">{{ render_trail(hike) }} · {{ hiker.format.format_distance(days | sum("miles")) }} this month</p>
+        <p class="hero-subtitle">{{ render_trail(hike) }} · {{ hiker.format.format_distance(days | sum("miles")) }}</p>
     </div>
 </div>
 
 <div class="container">
-    <div class="layout">
-        <section data-section="days">
+    <div class="month">
+        <section data-section="{{ 'journal' if has_journal else 'days' }}">
             <h2 class="section-title">Day by day</h2>
             {{ render_days(days, hiker.format, token) }}
             {{ render_months(months, hiker.format, token, current_month) }}

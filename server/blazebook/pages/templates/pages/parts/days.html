@@ -1,8 +1,8 @@
 {% from "pages/parts/icons.html" import render_icon %}
 
-{% macro render_photo(photo_id, description, token) %}
+{% macro render_photo(photo_id, size, description, token) %}
 <button class="photo" type="button" popovertarget="photo-{{ photo_id }}">
-    <img src="{{ url_for('pages.send_shared_photo', token=token, photo_id=photo_id, size='thumbnail') }}" alt="{{ description }}" loading="lazy">
+    <img src="{{ url_for('pages.send_shared_photo', token=token, photo_id=photo_id, size=size) }}" alt="{{ description }}" loading="lazy">
 </button>
 <div class="lightbox" id="photo-{{ photo_id }}" popover>
     <img src="{{ url_for('pages.send_shared_photo', token=token, photo_id=photo_id, size='full') }}" alt="{{ description }}, full size" loading="lazy">
@@ -14,8 +14,10 @@
 <div class="entry">
     {% if entry.notes %}<p class="entry-notes" dir="auto">{{ entry.notes }}</p>{% endif %}
     {% if entry.photo_ids %}
-    <div class="photos">
-        {% for photo_id in entry.photo_ids %}{{ render_photo(photo_id, "Photo %d from day %d" % (loop.index, day.number), token) }}{% endfor %}
+    <div class="photos photos-{{ entry.photo_ids | length }}">
+        {% for photo_id in entry.photo_ids %}
+        {{ render_photo(photo_id, "full" if loop.length == 1 else "thumbnail", "Photo %d from day %d" % (loop.index, day.number), token) }}
+        {% endfor %}
     </div>
     {% endif %}
     {% if entry.camp_name %}<p class="entry-camp secondary">{{ render_icon("tent") }} <span>Night at {{ entry.camp_name }}</span></p>{% endif %}

@@ -1,20 +1,25 @@
 {% from "pages/parts/icons.html" import render_icon %}
 
-{% macro render_map(name, map, hiker, description) %}
-<svg class="map map-{{ name }}" viewBox="0 0 {{ map.width }} {{ map.height }}" role="img" aria-label="{{ description }}">
+{% macro render_label(label) -%}
+    <text x="{{ label.x }}" y="{{ label.y }}" text-anchor="{{ label.anchor }}">{{ label.text }}</text>
+{%- endmacro %}
+
+{% macro render_map(name, map, hiker) %}
+<svg class="map map-{{ name }}" viewBox="0 0 {{ map.width }} {{ map.height }}" role="img" aria-label="Map of the latest shared locations">
     <defs><path id="land-{{ name }}" d="{{ map.land_path }}"/></defs>
     <use class="map-shore" href="#land-{{ name }}"/>
     <use class="map-land" href="#land-{{ name }}"/>
     <path class="map-counties" d="{{ map.county_path }}"/>
     <use class="map-borders" href="#land-{{ name }}"/>
     <g class="map-regions">
-        {%- for label in map.region_labels %}<text x="{{ label.x }}" y="{{ label.y }}" text-anchor="{{ label.anchor }}">{{ label.text }}</text>{% endfor -%}
+        {%- for label in map.region_labels %}{{ render_label(label) }}{% endfor -%}
     </g>
     <g class="map-towns">
         {%- for label in map.town_labels %}
-        <circle cx="{{ label.dot[0] }}" cy="{{ label.dot[1] }}" r="2.5"/><text x="{{ label.x }}" y="{{ label.y }}" text-anchor="{{ label.anchor }}">{{ label.text }}</text>
+        <circle cx="{{ label.dot[0] }}" cy="{{ label.dot[1] }}" r="2.5"/>{{ render_label(label) }}
         {%- endfor %}
     </g>
+    <g class="map-dates">{% for label in map.date_labels %}{{ render_label(label) }}{% endfor %}</g>
     <path class="map-route" d="{{ map.route_path }}"/>
     <g class="map-dots">{% for x, y in map.dots %}<circle cx="{{ x }}" cy="{{ y }}" r="4.5"/>{% endfor %}</g>
     <g transform="translate({{ map.marker | join(' ') }})">
@@ -46,7 +51,7 @@
     {%- endif %}
 {%- endset %}
 <section class="card map-card" data-section="map">
-    {% for name, map in location.drawings.items() %}{{ render_map(name, map, hiker, "Map of the latest shared locations") }}{% endfor %}
+    {% for name, map in location.drawings.items() %}{{ render_map(name, map, hiker) }}{% endfor %}
     <div class="map-caption">
         <div>
             <h2>{{ heading }}</h2>

@@ -35,9 +35,9 @@
 <section class="card panel pace" data-section="pace">
     <h2>Pace</h2>
     <dl class="figures">
-        {{ render_distance_figure("average day", statistics.average_miles, format) }}
+        {{ render_distance_figure("per day", statistics.average_miles, format) }}
         {% if statistics.daily_miles %}
-        {{ render_distance_figure("without rest days", statistics.average_miles_without_zeros, format) }}
+        {{ render_distance_figure("per walking day", statistics.average_miles_without_zeros, format) }}
         {{ render_distance_figure("best day", statistics.best_day.miles if statistics.best_day else none, format) }}
         {{ render_count_figure("walking day", statistics.logged_day_count - statistics.zero_count) }}
         {{ render_count_figure("short day", statistics.nero_count) }}

@@ -1,3 +1,5 @@
+{% from "pages/parts/icons.html" import render_icon %}
+
 {% set DIRECTION_NAMES = {"NOBO": "northbound", "SOBO": "southbound", "flip": "in two directions", "section": "section hike"} %}
 
 {% macro render_trail(hike) -%}
@@ -10,10 +12,10 @@
     <strong>{{ format.format_number(hike.logged_miles) }}</strong>
     <span>{% if hike.planned_miles and hike.status != "completed" %}of {{ format.format_number(hike.planned_miles) }} {% endif %}{{ format.unit_name }}</span>
 </p>
-{% elif hike.planned_miles %}
+{% elif hike.planned_miles and hike.status != "completed" %}
 <p class="total">
     <strong>{{ format.format_number(hike.planned_miles) }}</strong>
-    <span>{{ format.unit_name }}{% if hike.status != "completed" %} ahead{% endif %}</span>
+    <span>{{ format.unit_name }} ahead</span>
 </p>
 {% endif %}
 {% endmacro %}
@@ -29,6 +31,18 @@
         {% else %}
         <span>All the way</span>
         {% endif %}
+    </p>
+</div>
+{% endif %}
+{% endmacro %}
+
+{% macro render_finish_bar(progress, format) %}
+{% if progress.days %}
+<div class="progress">
+    <progress value="1" aria-label="Distance walked"></progress>
+    <p class="progress-notes">
+        <span>Set out {{ format.format_date(progress.statistics.first_date) }}</span>
+        <span>{{ render_icon("flag-checkered") }} Finished {{ format.format_date(progress.days[-1].date) }}</span>
     </p>
 </div>
 {% endif %}

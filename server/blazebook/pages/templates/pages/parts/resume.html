@@ -18,7 +18,7 @@
     <ul class="card rows">
         {% for hike in hikes %}
         {% set start_date = hike.start_date or hike.first_log_date %}
-        {% set miles = hike.logged_miles or hike.planned_miles %}
+        {% set miles = hike.planned_miles if hike.status == "planned" else hike.logged_miles %}
         {% set details = [hike.trail_name != hike.name and hike.trail_name, start_date and format.format_month(start_date)] %}
         {{ render_row(icon, hike.name, details | select | join(" · "), format.format_distance(miles) if miles else "") }}
         {% endfor %}
@@ -29,14 +29,15 @@
 
 {% macro render_medals(resume, thresholds, format) %}
 {% set next_threshold = thresholds.values() | select("gt", resume.lifetime_miles) | first %}
-<section data-section="milestones">
-    <h2 class="section-title">Milestones</h2>
-    <ul class="card medals">
+<section class="card panel" data-section="milestones">
+    <h2>Milestones</h2>
+    <ul class="medals">
         {% for kind, threshold in thresholds.items() %}
         {% set milestone = resume.milestones | selectattr("kind", "eq", kind) | first %}
         <li>
-            <p class="medal {{ 'medal-earned' if milestone }}"><span>{{ "{:,}".format(threshold) }} <small>miles</small></span></p>
+            <p class="medal {{ 'medal-earned' if milestone or threshold <= resume.lifetime_miles }}"><span>{{ "{:,}".format(threshold) }} <small>miles</small></span></p>
             {% if milestone %}{{ format.format_month(milestone.achieved_at.date()) }}
+            {% elif threshold <= resume.lifetime_miles %}Reached
             {% elif threshold == next_threshold %}{{ format.format_distance(threshold - resume.lifetime_miles) }} to&nbsp;go
             {% else %}Not yet{% endif %}
         </li>
