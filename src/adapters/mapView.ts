@@ -42,7 +42,8 @@ export interface MapViewProps {
     onMarkerPress: (markerId: string) => void
     onClusterPress: (markerIds: string[]) => void
     onBackgroundPress: () => void
-    onVisibleRegionChange: (region: Region) => void
+    /** Called when the camera stops. `isGesture` is true if the user moved it. */
+    onVisibleRegionChange: (region: Region, isGesture: boolean) => void
 }
 
 /** Fills its parent. Null if the build has no Google Maps key. */

@@ -7,7 +7,7 @@ export interface Position extends Coordinate {
     accuracyM: number
 }
 
-export interface RecordedPosition extends Position {
+export interface RecordedPosition extends Coordinate {
     recordedAtMs: number
 }
 

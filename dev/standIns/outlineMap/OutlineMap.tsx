@@ -88,7 +88,7 @@ export function OutlineMap(props: MapViewProps) {
     const { cameraRegion, onVisibleRegionChange } = props
     const [size, setSize] = useState<Size | null>(null)
 
-    useEffect(() => onVisibleRegionChange(cameraRegion), [cameraRegion, onVisibleRegionChange])
+    useEffect(() => onVisibleRegionChange(cameraRegion, false), [cameraRegion, onVisibleRegionChange])
 
     return (
         <View

@@ -3,7 +3,7 @@ import { calculatePingDelayMs, getAudience, isPingDue } from '../locationSharing
 
 const MINUTE_MS = 60_000
 const METERS_PER_DEGREE = 111_195
-const lastPing = { latitude: 36, longitude: -82, accuracyM: 8, recordedAtMs: 100 * MINUTE_MS }
+const lastPing = { latitude: 36, longitude: -82, recordedAtMs: 100 * MINUTE_MS }
 
 const moveNorth = (distanceM: number, accuracyM = 8) => ({
     latitude: 36 + distanceM / METERS_PER_DEGREE,

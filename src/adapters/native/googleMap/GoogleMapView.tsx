@@ -99,7 +99,7 @@ export function GoogleMapView(props: MapViewProps) {
             moveOnMarkerPress={false}
             onMapReady={() => setIsReady(true)}
             onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && props.onBackgroundPress()}
-            onRegionChangeComplete={(region) => props.onVisibleRegionChange(region)}
+            onRegionChangeComplete={(region, details) => props.onVisibleRegionChange(region, details?.isGesture === true)}
         >
             {children}
         </ClusteredMapView>
