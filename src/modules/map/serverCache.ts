@@ -34,7 +34,9 @@ function redactDashboard({ hikers }: Dashboard, hikerId: string): Dashboard {
 export async function evictHiker(queryClient: QueryClient, database: Database, hikerId: string): Promise<void> {
     await Promise.all([
         updateServerResponses<PingList>(queryClient, database, PINGS_KEY, (data) => removeFromPingList(data, hikerId)),
-        updateServerResponses<Dashboard>(queryClient, database, DASHBOARD_KEY, (data) => redactDashboard(data, hikerId)),
+        updateServerResponses<Dashboard>(queryClient, database, DASHBOARD_KEY, (data) =>
+            redactDashboard(data, hikerId)
+        ),
     ])
     queryClient.removeQueries({
         queryKey: SERVER_QUERY_KEY,

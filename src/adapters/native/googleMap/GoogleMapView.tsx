@@ -99,7 +99,9 @@ export function GoogleMapView(props: MapViewProps) {
             moveOnMarkerPress={false}
             onMapReady={() => setIsReady(true)}
             onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && props.onBackgroundPress()}
-            onRegionChangeComplete={(region, details) => props.onVisibleRegionChange(region, details?.isGesture === true)}
+            onRegionChangeComplete={(region, details) =>
+                props.onVisibleRegionChange(region, details?.isGesture === true)
+            }
         >
             {children}
         </ClusteredMapView>

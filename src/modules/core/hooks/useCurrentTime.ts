@@ -1,22 +1,9 @@
-import { useEffect, useState } from 'react'
-import { useAdapters } from '../session/useAdapters'
+import { startOfMinute } from 'date-fns'
+import { useMemo } from 'react'
+import { useClockValue } from '../session/useClockValue'
 
-const UPDATE_INTERVAL_MS = 60_000
-
-/** Updates each minute and on return to the foreground, so that texts such as "3 h ago" stay true. */
+/** Returns the start of the current minute, for texts such as "3 h ago". */
 export function useCurrentTime(): Date {
-    const { appState } = useAdapters()
-    const [currentTime, setCurrentTime] = useState(() => new Date())
-
-    useEffect(() => {
-        const updateTime = () => setCurrentTime(new Date())
-        const interval = setInterval(updateTime, UPDATE_INTERVAL_MS)
-        const unsubscribe = appState.subscribe(updateTime)
-        return () => {
-            clearInterval(interval)
-            unsubscribe()
-        }
-    }, [appState])
-
-    return currentTime
+    const minute = useClockValue((now) => startOfMinute(now).toISOString())
+    return useMemo(() => new Date(minute), [minute])
 }

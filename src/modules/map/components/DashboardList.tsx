@@ -30,9 +30,10 @@ export function DashboardList({ hikers, updatedAt, onRefresh }: Props) {
     const contentStyle = useContentStyle({ hasBottomBar: true })
     const refreshControl = useRefreshControl(onRefresh)
     const openPeople = () => router.push('/people')
-    const sections = SECTION_KEYS.map((key) => ({ key, data: hikers.filter((hiker) => getSectionKey(hiker) === key) })).filter(
-        ({ data }) => data.length > 0
-    )
+    const sections = SECTION_KEYS.map((key) => ({
+        key,
+        data: hikers.filter((hiker) => getSectionKey(hiker) === key),
+    })).filter(({ data }) => data.length > 0)
 
     const footer = (
         <View style={styles.footer}>

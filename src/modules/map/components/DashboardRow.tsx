@@ -36,7 +36,9 @@ export function DashboardRow({ hiker, now }: { hiker: DashboardHiker; now: Date 
             trailing={todayMiles !== null && <TodayDistance miles={todayMiles} />}
             hasChevron
             onPress={() =>
-                latestPing ? router.navigate({ pathname: '/map', params: { userId } }) : router.push(`/hikers/${userId}`)
+                latestPing
+                    ? router.navigate({ pathname: '/map', params: { userId } })
+                    : router.push(`/hikers/${userId}`)
             }
         />
     )

@@ -21,7 +21,12 @@ export function HikerListSheet({ tracks, onSelect, onClose }: Props) {
     )
 
     return (
-        <Sheet title={t('hikerCount', { count: tracks.length })} isOpen={tracks.length > 0} isFullHeight={isVirtualized} onClose={onClose}>
+        <Sheet
+            title={t('hikerCount', { count: tracks.length })}
+            isOpen={tracks.length > 0}
+            isFullHeight={isVirtualized}
+            onClose={onClose}
+        >
             {isVirtualized ? (
                 <FlatList
                     data={tracks}

@@ -19,7 +19,10 @@ export function LocationHistoryGroup({ status, isRecording }: Props) {
 
     return (
         <Group title={t('history.title')} footer={t('history.footer')}>
-            <Row title={t('history.lastSaved')} value={lastRecordedAt ? formatTimeAgo(lastRecordedAt, now) : missingPositionText} />
+            <Row
+                title={t('history.lastSaved')}
+                value={lastRecordedAt ? formatTimeAgo(lastRecordedAt, now) : missingPositionText}
+            />
             <Row
                 title={t('history.lastSent')}
                 subtitle={queuedPingCount > 0 ? t('history.queued', { count: queuedPingCount }) : null}

@@ -30,14 +30,18 @@ export function MapSummary({ query, onOpenList }: Props) {
             <Row
                 icon="format-list-bulleted"
                 title={t('hikersOnMap', { count: tracks.length })}
-                subtitle={tracks.map(({ hiker, isMine }) => (isMine ? t('you') : hiker.trailName)).slice(0, 8).join(', ')}
+                subtitle={tracks
+                    .map(({ hiker, isMine }) => (isMine ? t('you') : hiker.trailName))
+                    .slice(0, 8)
+                    .join(', ')}
                 numberOfLines={1}
                 hasChevron
                 onPress={onOpenList}
             />
         )
     }
-    if (query.isPaused) return <Row icon="cloud-off-outline" title={t('common:offline.title')} subtitle={t('offline')} />
+    if (query.isPaused)
+        return <Row icon="cloud-off-outline" title={t('common:offline.title')} subtitle={t('offline')} />
     if (query.error) {
         return (
             <Row

@@ -12,5 +12,13 @@ type Props = Pick<ComponentProps<typeof Row>, 'onPress' | 'trailing' | 'action' 
 
 export function PingRow({ track, ping = track.latestPing, ...rowProps }: Props) {
     const { name, details } = usePingDescriber()(track, ping)
-    return <Row {...rowProps} leading={<HikerAvatar hiker={track.hiker} />} title={name} subtitle={details} numberOfLines={2} />
+    return (
+        <Row
+            {...rowProps}
+            leading={<HikerAvatar hiker={track.hiker} />}
+            title={name}
+            subtitle={details}
+            numberOfLines={2}
+        />
+    )
 }

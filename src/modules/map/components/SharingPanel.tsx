@@ -35,7 +35,12 @@ function SharingSettings() {
                     onChange={actions.setSharingEnabled}
                 />
                 {privacy.sharingEnabled && (
-                    <SwitchRow title={t('sharing.pause')} subtitle={t('sharing.pauseHint')} value={mode === 'paused'} onChange={actions.setPaused} />
+                    <SwitchRow
+                        title={t('sharing.pause')}
+                        subtitle={t('sharing.pauseHint')}
+                        value={mode === 'paused'}
+                        onChange={actions.setPaused}
+                    />
                 )}
             </Group>
             {actions.error && <Notice tone="danger" message={describeError(actions.error)} />}

@@ -13,7 +13,11 @@ export function StaleDataPill({ query }: { query: TracksQuery }) {
     if (query.data === undefined || (isOnline && !query.error)) return null
     return (
         <View role="status" style={styles.frame}>
-            <Pill tone="pending" icon="cloud-off-outline" label={t('lastUpdated', { time: formatTimestamp(query.dataUpdatedAt) })} />
+            <Pill
+                tone="pending"
+                icon="cloud-off-outline"
+                label={t('lastUpdated', { time: formatTimestamp(query.dataUpdatedAt) })}
+            />
         </View>
     )
 }

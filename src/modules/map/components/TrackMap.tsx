@@ -40,7 +40,16 @@ function findSelection(tracks: Track[], markerId: string | null) {
     return null
 }
 
-export function TrackMap({ MapView, query, tracks, camera, filterBar, selectedMarkerId, onSelectMarker, onFocusHiker }: Props) {
+export function TrackMap({
+    MapView,
+    query,
+    tracks,
+    camera,
+    filterBar,
+    selectedMarkerId,
+    onSelectMarker,
+    onFocusHiker,
+}: Props) {
     const { t } = useTranslation('map')
     const { colors, scheme } = useTheme()
     const safeAreaInsets = useSafeAreaInsets()
@@ -54,7 +63,8 @@ export function TrackMap({ MapView, query, tracks, camera, filterBar, selectedMa
 
     function openCluster(hikerIds: string[]) {
         const [first, ...others] = selectTracks(hikerIds).map((track) => toCoordinate(track.latestPing))
-        const isInseparable = first && others.every((other) => calculateDistanceM(first, other) < INSEPARABLE_DISTANCE_M)
+        const isInseparable =
+            first && others.every((other) => calculateDistanceM(first, other) < INSEPARABLE_DISTANCE_M)
         if (isInseparable) setListedHikerIds(hikerIds)
         else camera.fitHikers(hikerIds)
     }
@@ -91,7 +101,10 @@ export function TrackMap({ MapView, query, tracks, camera, filterBar, selectedMa
                     {selection ? (
                         <PinCard {...selection} />
                     ) : (
-                        <MapSummary query={query} onOpenList={() => setListedHikerIds(tracks.map(({ hiker }) => hiker.userId))} />
+                        <MapSummary
+                            query={query}
+                            onOpenList={() => setListedHikerIds(tracks.map(({ hiker }) => hiker.userId))}
+                        />
                     )}
                 </View>
             </View>

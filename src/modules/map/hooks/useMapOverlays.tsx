@@ -53,7 +53,9 @@ export function useMapOverlays(
 
         return {
             markers: tracks.flatMap((track) => {
-                const earlierPings = track.earlierPings.filter((ping) => waypoints.has(ping) || ping.id === selectedMarkerId)
+                const earlierPings = track.earlierPings.filter(
+                    (ping) => waypoints.has(ping) || ping.id === selectedMarkerId
+                )
                 return [track.latestPing, ...earlierPings].map((ping) => createMarker(track, ping))
             }),
             routes: tracks.flatMap((track) =>

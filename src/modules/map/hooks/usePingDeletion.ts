@@ -4,8 +4,8 @@ import type { MapPing } from '@/data/api/socialTypes'
 import { deleteAllPings, deletePing } from '@/data/locations/deletePings'
 import { useConfirm } from '@/modules/core/components/ConfirmProvider'
 import { formatTimestamp } from '@/modules/core/formatting/dates'
-import { describeError } from '@/modules/core/formatting/describeError'
 import { playHaptic } from '@/modules/core/haptics'
+import { useErrorDialog } from '@/modules/core/hooks/useErrorDialog'
 import { useAccount } from '@/modules/core/session/useAccount'
 import { useServerMutation } from '@/modules/core/session/useServerMutation'
 import { RECORDING_STATUS_QUERY_KEY } from './useSharingState'
@@ -21,16 +21,14 @@ export function usePingDeletion(): PingDeletion {
     const account = useAccount()
     const queryClient = useQueryClient()
     const confirm = useConfirm()
+    const showError = useErrorDialog()
 
     const mutation = useServerMutation(
         (_api, target: MapPing | 'all') =>
             target === 'all' ? deleteAllPings(account) : deletePing(account, target.id),
         {
             onSuccess: () => playHaptic('success'),
-            onError: (error) => {
-                const message = describeError(error)
-                void confirm({ title: t('deletion.failed'), message, confirmLabel: t('common:actions.ok'), cancelLabel: null })
-            },
+            onError: showError,
             onSettled: () => queryClient.invalidateQueries({ queryKey: RECORDING_STATUS_QUERY_KEY }),
         }
     )
@@ -39,7 +37,10 @@ export function usePingDeletion(): PingDeletion {
         const text =
             target === 'all'
                 ? { title: t('deletion.allTitle'), message: t('deletion.allMessage') }
-                : { title: t('deletion.oneTitle'), message: t('deletion.oneMessage', { time: formatTimestamp(target.recordedAt) }) }
+                : {
+                      title: t('deletion.oneTitle'),
+                      message: t('deletion.oneMessage', { time: formatTimestamp(target.recordedAt) }),
+                  }
         const isConfirmed = await confirm({ ...text, confirmLabel: t('common:actions.delete'), isDestructive: true })
         if (isConfirmed) mutation.mutate(target)
     }

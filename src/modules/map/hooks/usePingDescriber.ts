@@ -18,7 +18,8 @@ export function usePingDescriber(): DescribePing {
         ({ hiker, isMine, latestPing }, ping) => {
             const name = isMine ? t('you') : hiker.trailName
             if (ping.id !== latestPing.id) return { name, details: formatTimestamp(ping.recordedAt, now) }
-            const todayDistance = hiker.todayMiles !== null && t('today', { distance: formatDistance(hiker.todayMiles) })
+            const todayDistance =
+                hiker.todayMiles !== null && t('today', { distance: formatDistance(hiker.todayMiles) })
             return { name, details: joinDetails(formatTimeAgo(ping.recordedAt, now), todayDistance) }
         },
         [t, formatDistance, now]

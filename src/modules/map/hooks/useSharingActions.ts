@@ -23,10 +23,13 @@ export function useSharingActions(): SharingActions {
     const { sync } = useAccount()
     const queryClient = useQueryClient()
 
-    const write = useLocalMutation((database, operation: (database: Database) => Promise<void>) => operation(database), {
-        // A privacy change does not wait for the delay that batches logbook edits.
-        onSuccess: () => void sync.syncNow(),
-    })
+    const write = useLocalMutation(
+        (database, operation: (database: Database) => Promise<void>) => operation(database),
+        {
+            // A privacy change does not wait for the delay that batches logbook edits.
+            onSuccess: () => void sync.syncNow(),
+        }
+    )
     const accessRequest = useMutation({
         mutationFn: () => location.requestAccess(),
         onSuccess: (access) => queryClient.setQueryData(LOCATION_ACCESS_QUERY_KEY, access),
@@ -42,8 +45,11 @@ export function useSharingActions(): SharingActions {
 
     return {
         setSharingEnabled: (isEnabled) =>
-            isEnabled ? enableSharing() : write.mutate((database) => updatePrivacy(database, { sharingEnabled: false })),
-        setVisibility: (locationVisibility) => write.mutate((database) => updatePrivacy(database, { locationVisibility })),
+            isEnabled
+                ? enableSharing()
+                : write.mutate((database) => updatePrivacy(database, { sharingEnabled: false })),
+        setVisibility: (locationVisibility) =>
+            write.mutate((database) => updatePrivacy(database, { locationVisibility })),
         setPaused: (isPaused) => write.mutate((database) => setDeviceSetting(database, 'isLocationPaused', isPaused)),
         requestAccess: () => accessRequest.mutate(),
         hasRequestedAccess: accessRequest.isSuccess,

@@ -45,7 +45,10 @@ export function useTracks(filters: MapFilters = WIDEST_FILTERS): TracksQuery {
 
     const { data: pingList, dataUpdatedAt, error, isPaused } = narrowQuery.isSuccess ? narrowQuery : widestQuery
     return {
-        data: useMemo(() => pingList && buildTracks(pingList, filters, userId, nowMs), [pingList, filters, userId, nowMs]),
+        data: useMemo(
+            () => pingList && buildTracks(pingList, filters, userId, nowMs),
+            [pingList, filters, userId, nowMs]
+        ),
         dataUpdatedAt,
         error,
         isPaused,

@@ -19,10 +19,19 @@ export function TramilyScreen() {
     return (
         <TabScreen
             title={t('dashboard.title')}
-            actions={<IconButton isFilled icon="account-search-outline" label={t('dashboard.people')} onPress={() => router.push('/people')} />}
+            actions={
+                <IconButton
+                    isFilled
+                    icon="account-search-outline"
+                    label={t('dashboard.people')}
+                    onPress={() => router.push('/people')}
+                />
+            }
         >
             <QueryState query={query} offlineMessage={t('dashboard.offline')}>
-                {({ hikers }) => <DashboardList hikers={hikers} updatedAt={query.dataUpdatedAt} onRefresh={query.refetch} />}
+                {({ hikers }) => (
+                    <DashboardList hikers={hikers} updatedAt={query.dataUpdatedAt} onRefresh={query.refetch} />
+                )}
             </QueryState>
         </TabScreen>
     )

@@ -1,0 +1,1 @@
+export { TramilyScreen as default } from '@/modules/map/screens/TramilyScreen'

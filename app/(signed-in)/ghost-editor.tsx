@@ -1,0 +1,1 @@
+export { GhostEditorScreen as default } from '@/modules/ghosts/screens/GhostEditorScreen'

@@ -1,0 +1,1 @@
+export { HikerProfileScreen as default } from '@/modules/people/screens/HikerProfileScreen'

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next'
+import { updatePrivacy } from '@/db/repositories/profile'
+import { Button } from '@/modules/core/components/Button'
+import { Dialog } from '@/modules/core/components/Dialog'
+import { useErrorDialog } from '@/modules/core/hooks/useErrorDialog'
+import { useLocalMutation } from '@/modules/core/session/useLocalMutation'
+import { usePrivacy } from '@/modules/core/session/usePrivacy'
+
+type Props = { trailName: string; onBlock: () => void; onClose: () => void }
+
+/** A blocked hiker can still open a public web page, so a public profile is also offered to go private. */
+export function BlockDialog({ trailName, onBlock, onClose }: Props) {
+    const { t } = useTranslation(['people', 'common'])
+    const isPublic = usePrivacy().profileVisibility === 'public'
+    const showError = useErrorDialog()
+    const goPrivate = useLocalMutation((database) => updatePrivacy(database, { profileVisibility: 'private' }), {
+        onError: showError,
+    })
+
+    function block() {
+        onClose()
+        onBlock()
+    }
+
+    function blockAndGoPrivate() {
+        goPrivate.mutate()
+        block()
+    }
+
+    return (
+        <Dialog
+            title={t('block.title', { trailName })}
+            message={t(isPublic ? 'block.publicMessage' : 'block.message')}
+            onDismiss={onClose}
+        >
+            {isPublic && <Button variant="danger" label={t('block.andGoPrivate')} onPress={blockAndGoPrivate} />}
+            <Button
+                variant={isPublic ? 'plainDanger' : 'danger'}
+                label={t(isPublic ? 'block.only' : 'block.confirm')}
+                onPress={block}
+            />
+            <Button variant="neutral" label={t('common:actions.cancel')} onPress={onClose} />
+        </Dialog>
+    )
+}

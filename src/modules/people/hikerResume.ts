@@ -1,0 +1,18 @@
+import type { HikerProgress } from '@/data/api/socialTypes'
+import type { HikeStatus } from '@/domain/records'
+import { buildTimeline, type ResumeHike, type TimelineEvent } from '@/domain/timeline'
+
+export interface HikerResume {
+    lifetimeMiles: number
+    hikeCounts: Record<HikeStatus, number>
+    hikes: ResumeHike[]
+    timeline: TimelineEvent[]
+}
+
+/** Converts the server's resume of another hiker to what the resume components take. */
+export function toHikerResume({ resume }: HikerProgress): HikerResume {
+    const hikes = resume.hikes.map((hike) => ({ ...hike, totalMiles: hike.loggedMiles }))
+    const hikeCounts = { planned: 0, active: 0, completed: 0 }
+    for (const { status } of hikes) hikeCounts[status] += 1
+    return { lifetimeMiles: resume.lifetimeMiles, hikeCounts, hikes, timeline: buildTimeline(hikes, resume.milestones) }
+}
