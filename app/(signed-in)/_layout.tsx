@@ -4,6 +4,7 @@ import { EditorRecovery } from '@/modules/core/editing/EditorRecovery'
 import { ScreenErrorFallback } from '@/modules/core/navigation/ScreenErrorFallback'
 import { modalScreenOptions, stackScreenOptions } from '@/modules/core/navigation/screenOptions'
 import { AccountProvider } from '@/modules/core/session/AccountProvider'
+import { ForegroundServices } from '@/modules/map/components/ForegroundServices'
 
 export const ErrorBoundary = ScreenErrorFallback
 export const unstable_settings = { anchor: '(tabs)' }
@@ -25,6 +26,7 @@ export default function SignedInLayout() {
                     />
                 </Stack>
                 <EditorRecovery />
+                <ForegroundServices />
             </CelebrationProvider>
         </AccountProvider>
     )

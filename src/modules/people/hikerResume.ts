@@ -14,5 +14,9 @@ export function toHikerResume({ resume }: HikerProgress): HikerResume {
     const hikes = resume.hikes.map((hike) => ({ ...hike, totalMiles: hike.loggedMiles }))
     const hikeCounts = { planned: 0, active: 0, completed: 0 }
     for (const { status } of hikes) hikeCounts[status] += 1
-    return { lifetimeMiles: resume.lifetimeMiles, hikeCounts, hikes, timeline: buildTimeline(hikes, resume.milestones) }
+    const milestones = resume.milestones.map((milestone) => ({
+        ...milestone,
+        hikeId: hikes.find(({ name }) => name === milestone.hikeName)?.id ?? null,
+    }))
+    return { lifetimeMiles: resume.lifetimeMiles, hikeCounts, hikes, timeline: buildTimeline(hikes, milestones) }
 }

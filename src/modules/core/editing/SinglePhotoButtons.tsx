@@ -11,13 +11,30 @@ type Props = { picker: PhotoPicker; hasPhoto: boolean; onRemove: () => void }
 /** Takes, chooses or removes the only photo of a record. */
 export function SinglePhotoButtons({ picker, hasPhoto, onRemove }: Props) {
     const { t } = useTranslation('people')
-    const sharedProps = { isCompact: true, variant: 'secondary', disabled: picker.isBusy, style: styles.button } as const
+    const sharedProps = {
+        isCompact: true,
+        variant: 'secondary',
+        disabled: picker.isBusy,
+        style: styles.button,
+    } as const
     return (
         <>
             <View style={styles.row}>
-                <Button {...sharedProps} icon="camera-outline" label={t('photo.camera')} onPress={() => picker.pickPhotos('camera')} />
-                <Button {...sharedProps} icon="image-outline" label={t('photo.library')} onPress={() => picker.pickPhotos('library')} />
-                {hasPhoto && <IconButton icon="trash-can-outline" color="danger" label={t('photo.remove')} onPress={onRemove} />}
+                <Button
+                    {...sharedProps}
+                    icon="camera-outline"
+                    label={t('photo.camera')}
+                    onPress={() => picker.pickPhotos('camera')}
+                />
+                <Button
+                    {...sharedProps}
+                    icon="image-outline"
+                    label={t('photo.library')}
+                    onPress={() => picker.pickPhotos('library')}
+                />
+                {hasPhoto && (
+                    <IconButton icon="trash-can-outline" color="danger" label={t('photo.remove')} onPress={onRemove} />
+                )}
             </View>
             <PhotoPickerNotice picker={picker} />
         </>
