@@ -25,7 +25,7 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 const moduleZones = ['core', ...FEATURE_MODULES].map((moduleName) => ({
     target: `src/modules/${moduleName}`,
     from: 'src/modules',
-    except: ['./core', `./${moduleName}`],
+    except: [...new Set(['./core', `./${moduleName}`])],
     message: 'Feature modules share code through core, data or domain.',
 }))
 
