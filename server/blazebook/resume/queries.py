@@ -40,6 +40,7 @@ class MilestoneSummary:
 
     kind: MilestoneKind
     achieved_at: datetime
+    hike_id: UUID | None
     hike_name: str | None
     section_name: str | None
 
@@ -79,7 +80,7 @@ def list_hikes(owner_id: UUID) -> list[HikeSummary]:
 def list_milestones(owner_id: UUID) -> list[MilestoneSummary]:
     """Return the owner's milestones, newest first. Only mileage milestones outlive their hike or section."""
     statement = (
-        select(Milestone.kind, Milestone.achieved_at, Hike.name, Section.name)
+        select(Milestone.kind, Milestone.achieved_at, Hike.id, Hike.name, Section.name)
         .outerjoin(Section, (Section.id == Milestone.section_id) & Section.deleted_at.is_(None))
         .outerjoin(Hike, (Hike.id == func.coalesce(Milestone.hike_id, Section.hike_id)) & Hike.deleted_at.is_(None))
         .where(

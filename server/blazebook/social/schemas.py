@@ -49,6 +49,7 @@ class ResumeHike(ApiModel):
 class ResumeMilestone(ApiModel):
     kind: MilestoneKind
     achieved_at: datetime
+    hike_id: UUID | None
     hike_name: str | None
     section_name: str | None
 

@@ -15,7 +15,8 @@ function getLayoutKey(root) {
 
 function isInUse(section) {
     const { top, bottom } = section.getBoundingClientRect()
-    const isScrolledInto = top < 0 && bottom > 0
+    // A new day at the top of a list would push down the text that is being read.
+    const isScrolledInto = section.querySelector('.day') !== null && top < 0 && bottom > 0
     const selection = document.getSelection()
     const hasSelection = !selection.isCollapsed && selection.containsNode(section, true)
     return isScrolledInto || hasSelection || section.querySelector(':focus-visible, :popover-open') !== null
