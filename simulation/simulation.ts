@@ -38,6 +38,7 @@ export class Simulation {
 
     async run(): Promise<void> {
         const [firstPhone] = this.phones
+        for (const { environment } of this.phones) environment.clock.advance((this.random.nextInteger(3) - 1) * DAY_MS)
         await firstPhone.signUp()
         for (const action of ['createHike', 'createDay', 'createDay'] as const)
             await this.runUserAction(firstPhone, action)

@@ -15,6 +15,8 @@ export interface RecordWrite<E extends Entity> {
     id: string
     values: PayloadInput<E>
     isDeleted?: boolean
+    /** Writes a new version even if no value changes. */
+    isForced?: boolean
     /** The version that the user edited, if an editor was opened on it. Defaults to the stored version. */
     baseUpdatedAt?: string | null
 }
@@ -42,10 +44,10 @@ export async function writeRecords<E extends Entity>(
     const storedRecords = await findRecords<Entity>(transaction, entity, ids)
     const now = transaction.getCurrentTime()
 
-    const changes = writes.flatMap(({ id, values, isDeleted = false, baseUpdatedAt }): LocalChange[] => {
+    const changes = writes.flatMap(({ id, values, isDeleted = false, isForced, baseUpdatedAt }): LocalChange[] => {
         const payload = parsePayload(entity, values)
         const stored = storedRecords.get(id)
-        if (stored && isUnchanged({ ...stored }, payload, isDeleted)) return []
+        if (stored && !isForced && isUnchanged({ ...stored }, payload, isDeleted)) return []
         const storedUpdatedAt = stored?.updatedAt ?? null
         const updatedAt = calculateUpdatedAt(now, storedUpdatedAt)
         const op = isDeleted ? 'delete' : 'upsert'

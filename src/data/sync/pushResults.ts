@@ -1,7 +1,9 @@
 import type { Transaction } from '@/db/database'
 import { markPending, markRejected, removeItems } from '@/db/outbox/itemStates'
 import { type OutboxItem, type Rejection, selectOutboxItems } from '@/db/outbox/items'
+import { getRecord } from '@/db/readRecords'
 import { JSON_ARRAY_VALUES } from '@/db/sql'
+import { writeRecords } from '@/db/writeRecords'
 import { applyServerRecords } from './applyServerRecords'
 import { listParentIds } from './batch'
 import type { PushResult } from './protocol'
@@ -53,6 +55,17 @@ async function storeDeletionReceipts(transaction: Transaction, items: readonly O
     ])
 }
 
+/**
+ * After a lost tie, one `updatedAt` names both the stored text and the text that an open editor started from.
+ * A new version of the stored text makes that editor's save a conflict, so that the server keeps both.
+ */
+async function separateTiedVersions(transaction: Transaction, item: OutboxItem): Promise<void> {
+    if (item.entity !== 'dayLog') return
+    const stored = await getRecord(transaction, 'dayLog', item.recordId)
+    if (stored.updatedAt !== item.updatedAt || stored.notes === item.payload.notes || stored.deletedAt !== null) return
+    await writeRecords(transaction, 'dayLog', [{ id: stored.id, values: stored, isForced: true }])
+}
+
 /** `results` holds one result per item, in order. Returns whether a record changed. */
 export async function applyPushResults(
     transaction: Transaction,
@@ -66,11 +79,13 @@ export async function applyPushResults(
     for (const [index, item] of items.entries()) {
         const result = results[index]
         if (result?.status === 'rejected') await rejectItem(transaction, item, result.error ?? UNKNOWN_REJECTION)
-        if (result?.status === 'superseded') {
-            const nextItem = await findNextItem(transaction, item)
-            if (nextItem) await inheritBase(transaction, item, nextItem)
-        }
     }
     const records = results.flatMap(({ record }) => record ?? [])
-    return (await applyServerRecords(transaction, records, 'pushResult')) > 0
+    const appliedCount = await applyServerRecords(transaction, records, 'pushResult')
+
+    for (const item of items.filter((_, index) => results[index]?.status === 'superseded')) {
+        const nextItem = await findNextItem(transaction, item)
+        await (nextItem ? inheritBase(transaction, item, nextItem) : separateTiedVersions(transaction, item))
+    }
+    return appliedCount > 0
 }

@@ -1,6 +1,7 @@
 import { requeueItems } from '@/db/outbox/itemStates'
 import { writeDeviceSetting } from '@/db/repositories/deviceSettings'
 import { deriveMilestones } from '@/db/repositories/milestones'
+import { restoreReferencedPhotos } from '@/db/repositories/photos'
 import { updateTimeZone } from '@/db/repositories/profile'
 import type { SyncContext } from './context'
 import { pullChanges } from './pull'
@@ -8,13 +9,13 @@ import { pushOutbox } from './push'
 
 /** Runs when the phone holds every change of the server, so that these writes build on current data. */
 async function completePull({ database, getTimeZone, reportCommit }: SyncContext): Promise<void> {
-    const newMilestones = await database.transact(async (transaction) => {
+    const writtenCount = await database.transact(async (transaction) => {
         await requeueItems(transaction, false)
         await updateTimeZone(transaction, getTimeZone())
         await writeDeviceSetting(transaction, 'lastSyncedAt', transaction.getCurrentTime().toISOString())
-        return deriveMilestones(transaction)
+        return (await restoreReferencedPhotos(transaction)) + (await deriveMilestones(transaction)).length
     })
-    await reportCommit(newMilestones.length > 0)
+    await reportCommit(writtenCount > 0)
 }
 
 /** Pushes, pulls if the server has more, and repeats while that leaves something to push. */

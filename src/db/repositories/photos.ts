@@ -1,6 +1,6 @@
 import type { PayloadInput, PhotoAttachment } from '@/domain/records'
 import type { Transaction } from '../database'
-import { findRecords } from '../readRecords'
+import { findRecords, selectRecords } from '../readRecords'
 import { deleteRecords, writeRecords } from '../writeRecords'
 
 type PhotoParent = Pick<PayloadInput<'photo'>, 'dayLogId' | 'ghostId'>
@@ -38,4 +38,20 @@ export async function replacePhoto(
     // Another phone may have replaced, and so deleted, the photo that this editor still shows.
     if (stored) await writeRecords(transaction, 'photo', [{ id: photo.id, values: stored }])
     else await attachPhotos(transaction, parent, [photo])
+}
+
+/** One phone can delete a photo while a newer edit on another keeps it in its ghost or profile. */
+export async function restoreReferencedPhotos(transaction: Transaction): Promise<number> {
+    const photos = await selectRecords(
+        transaction,
+        'photo',
+        `WHERE deletedAt IS NOT NULL AND id IN
+            (SELECT photoId FROM trailGhosts WHERE deletedAt IS NULL UNION SELECT avatarPhotoId FROM profiles)`
+    )
+    await writeRecords(
+        transaction,
+        'photo',
+        photos.map((photo) => ({ id: photo.id, values: photo }))
+    )
+    return photos.length
 }

@@ -3,7 +3,8 @@ import { getRecord } from '@/db/readRecords'
 import { listConflictCopies } from '@/db/repositories/conflictCopies'
 import { saveDayLog } from '@/db/repositories/dayLogs'
 import { deleteRecord, listRecentlyDeleted, restoreRecord } from '@/db/repositories/deletions'
-import { createHike, editDayLog } from '@/test/builders'
+import { saveTrailGhost } from '@/db/repositories/trailGhosts'
+import { createHike, createTrailGhost, editDayLog } from '@/test/builders'
 import { syncFully, type TestDevice } from '@/test/testDevice'
 import { createDeviceWithDayLog, createTwoDevices, DAY_MS, getNotes, HOUR_MS, syncInTurn } from './fixtures'
 
@@ -100,6 +101,17 @@ describe('two edits with the same timestamp', () => {
 
         expect(await listCopiedNotes(device, dayLog.id)).toContain('Theirs')
     })
+
+    it('keeps the stored text when an editor that was opened on the losing edit saves', async () => {
+        const { device, myVersion } = await createTie()
+        await syncFully(device)
+
+        const values = { ...myVersion, notes: 'Mine again' }
+        await saveDayLog(device.database, { id: myVersion.id, values, baseUpdatedAt: myVersion.updatedAt })
+        await syncFully(device)
+
+        expect(await listCopiedNotes(device, myVersion.id)).toContain('Theirs')
+    })
 })
 
 describe('deletes', () => {
@@ -115,6 +127,20 @@ describe('deletes', () => {
         for (const { database } of [device, otherDevice]) {
             expect(await getRecord(database, 'dayLog', dayLog.id)).toEqual(edited)
         }
+    })
+
+    it('restores a replaced photo when a newer edit of its ghost still shows it', async () => {
+        const { device, otherDevice } = await createTwoDevices()
+        const photo = await device.photos.importImage('camera')
+        const ghost = await createTrailGhost(device.database, 'Lantern', photo)
+        await syncInTurn(device, otherDevice)
+        await saveTrailGhost(device.database, { id: ghost.id, values: ghost, photo: null })
+        otherDevice.clock.advance(HOUR_MS)
+        await saveTrailGhost(otherDevice.database, { id: ghost.id, values: { name: 'Renamed' }, photo })
+
+        await syncInTurn(device, otherDevice, device)
+
+        expect((await getRecord(device.database, 'photo', photo.id)).deletedAt).toBeNull()
     })
 
     it('marks only the hike when a hike is deleted', async () => {

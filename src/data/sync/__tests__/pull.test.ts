@@ -85,6 +85,12 @@ describe('a pulled record', () => {
         })
     })
 
+    it('can be edited before its parent arrives', async () => {
+        const { device, recordId } = await pullRecord('dayLog', { hikeId: createId(), date: '2026-05-01', miles: 3 })
+
+        await expect(editDayLog(device.database, recordId, { notes: 'Rain' })).resolves.toMatchObject({ notes: 'Rain' })
+    })
+
     it('of an unknown entity does not stop the sync', async () => {
         const { device } = await pullRecord('gearItem', { name: 'Stove' })
 
