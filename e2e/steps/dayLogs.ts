@@ -1,6 +1,9 @@
 import path from 'node:path'
 import { expect, type Page } from '@playwright/test'
+import { createHiker, pushRecords, type SyncRecord } from '../support/api'
 import { PROJECT_DIRECTORY } from '../support/environment'
+import { signIn } from './account'
+import { openHike } from './hikes'
 
 /** 2,000 by 1,500 pixels, so the app has to resize it. */
 export const PHOTO_PATH = path.join(PROJECT_DIRECTORY, 'fixtures', 'ridge.jpg')
@@ -39,4 +42,13 @@ export async function logDay(page: Page, { miles, date, camp, notes, hasPhoto }:
         await expect(page.getByRole('button', { name: 'Photo 1', exact: true })).toBeVisible()
     }
     await saveDay(page)
+}
+
+/** Creates a hiker with `hike` and its `records` on the server, signs in, and ends on the hike's detail screen. */
+export async function openSeededHike(page: Page, hike: SyncRecord, records: SyncRecord[] = []) {
+    const hiker = await createHiker()
+    await pushRecords(hiker, [hike, ...records])
+    await signIn(page, hiker)
+    await openHike(page)
+    return hiker
 }

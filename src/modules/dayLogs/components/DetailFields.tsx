@@ -1,6 +1,5 @@
-import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, type TextInput, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { spacing } from '@/constants/layout'
 import { sumOtherMilesOnDate } from '@/db/repositories/dayLogs'
 import { MIN_CALENDAR_DATE } from '@/domain/calendarDate'
@@ -19,8 +18,8 @@ type Props = { form: DayLogForm; source: EditorSource; autoFocusEndMarker: boole
 export function DetailFields({ form, source, autoFocusEndMarker }: Props) {
     const { t } = useTranslation('dayLogs')
     const today = useToday()
-    const endMarkerRef = useRef<TextInput>(null)
     const { date, unit, isDescending } = form.values
+    const { inputRefs } = form
     const log = { id: source.dayLogId, hikeId: source.original.hikeId, date }
     const otherMiles = useLocalQuery(['otherMilesOnDate', log], (database) => sumOtherMilesOnDate(database, log)).data
     const footer = [
@@ -31,6 +30,7 @@ export function DetailFields({ form, source, autoFocusEndMarker }: Props) {
     function getMarkerProps(field: 'startMarker' | 'endMarker') {
         return {
             label: t(`fields.${field}.${unit}`),
+            ref: inputRefs[field],
             value: form.values[field],
             onChangeText: (text: string) => form.change({ [field]: text }),
             onBlur: () => form.trigger(field),
@@ -57,12 +57,11 @@ export function DetailFields({ form, source, autoFocusEndMarker }: Props) {
                 {...getMarkerProps('startMarker')}
                 returnKeyType="next"
                 submitBehavior="submit"
-                onSubmitEditing={() => endMarkerRef.current?.focus()}
+                onSubmitEditing={() => inputRefs.endMarker.current?.focus()}
             />
             <View>
                 <FieldRow
                     {...getMarkerProps('endMarker')}
-                    ref={endMarkerRef}
                     variant={form.values.endMarker ? 'bodyStrong' : 'body'}
                     autoFocus={autoFocusEndMarker}
                 />
@@ -78,6 +77,7 @@ export function DetailFields({ form, source, autoFocusEndMarker }: Props) {
                 ) : null}
             </View>
             <FieldRow
+                ref={inputRefs.campName}
                 label={t('fields.camp')}
                 value={form.values.campName}
                 onChangeText={(campName) => form.change({ campName })}

@@ -1,6 +1,5 @@
-import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, StyleSheet, type TextInput, View } from 'react-native'
+import { Pressable, StyleSheet, View } from 'react-native'
 import { spacing } from '@/constants/layout'
 import { classifyDay, formatDistance, formatDistanceInput } from '@/domain/distance'
 import { Button } from '@/modules/core/components/Button'
@@ -16,7 +15,7 @@ type Props = { form: DayLogForm; autoFocus: boolean }
 export function DistanceCard({ form, autoFocus }: Props) {
     const { t } = useTranslation('dayLogs')
     const { colors } = useTheme()
-    const inputRef = useRef<TextInput>(null)
+    const inputRef = form.inputRefs.distance
     const { unit, distance } = form.values
     const { miles, markerMiles } = form.distances
     const markerText = formatDistanceInput(markerMiles, unit)

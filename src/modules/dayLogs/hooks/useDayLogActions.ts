@@ -82,7 +82,7 @@ export function useDayLogActions({ source, form, photos, draft }: Editor): DayLo
     }
 
     return {
-        save: form.handleSubmit(saveValues, () => playHaptic('error')),
+        save: () => form.submit(saveValues),
         remove,
         cancel: router.back,
         isSaving: saveMutation.isPending || saveMutation.isSuccess,

@@ -1,17 +1,25 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import { useState } from 'react'
+import { createRef, type RefObject, useState } from 'react'
 import { type UseFormReturn, useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import type { TextInput } from 'react-native'
 import { formatDistance, getMaxDailyDistance } from '@/domain/distance'
 import type { Payload } from '@/domain/records'
 import { describeValidationMessage } from '@/modules/core/formatting/describeValidationMessage'
+import { playHaptic } from '@/modules/core/haptics'
 import { createDayLogFormSchema, type DayLogFormValues, type FormDistances, readDistances } from '../dayLogForm'
 import type { EditorSource } from '../loadEditorSource'
 
+const TEXT_FIELDS = ['distance', 'startMarker', 'endMarker', 'campName', 'notes'] as const
+
+type InputRefs = Record<(typeof TEXT_FIELDS)[number], RefObject<TextInput | null>>
 type Field = keyof DayLogFormValues
 type Form = UseFormReturn<DayLogFormValues, unknown, Payload<'dayLog'>>
 
-export type DayLogForm = Pick<Form, 'handleSubmit' | 'trigger'> & {
+export type DayLogForm = Pick<Form, 'trigger'> & {
+    inputRefs: InputRefs
+    /** Calls `onValid` with the record, or focuses the first invalid field, which scrolls it into view. */
+    submit: (onValid: (values: Payload<'dayLog'>) => Promise<void>) => void
     values: DayLogFormValues
     distances: FormDistances
     change: (changes: Partial<DayLogFormValues>) => void
@@ -24,6 +32,9 @@ export function useDayLogForm({ original, saved, draft }: EditorSource): DayLogF
     const { t } = useTranslation('dayLogs')
     const [resolver] = useState(() => zodResolver(createDayLogFormSchema(original)))
     const form = useForm({ defaultValues: (draft ?? saved).values, resolver })
+    const [inputRefs] = useState(
+        () => Object.fromEntries(TEXT_FIELDS.map((field) => [field, createRef()])) as InputRefs
+    )
     const values = useWatch({ control: form.control }) as DayLogFormValues
     const { errors } = form.formState
     const { unit } = values
@@ -47,9 +58,17 @@ export function useDayLogForm({ original, saved, draft }: EditorSource): DayLogF
     function setDateLimitError(loggedMiles: number): void {
         const message = t('errors.overDateLimit', { limit, logged: formatDistance(loggedMiles, unit) })
         form.setError('distance', { message })
+        inputRefs.distance.current?.focus()
     }
 
-    const { handleSubmit, trigger } = form
+    function submit(onValid: (values: Payload<'dayLog'>) => Promise<void>): void {
+        void form.handleSubmit(onValid, (fieldErrors) => {
+            playHaptic('error')
+            const invalidField = TEXT_FIELDS.find((field) => fieldErrors[field])
+            if (invalidField) inputRefs[invalidField].current?.focus()
+        })()
+    }
+
     const distances = readDistances(values, original)
-    return { values, distances, change, getError, setDateLimitError, handleSubmit, trigger }
+    return { values, distances, change, getError, setDateLimitError, inputRefs, submit, trigger: form.trigger }
 }

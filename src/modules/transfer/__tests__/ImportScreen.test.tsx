@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs'
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { StorageFullError } from '@/db/errors'
 import { listDayLogsForExport } from '@/db/queries/history'
 import { createDayLog, createHike } from '@/test/builders'
@@ -67,9 +67,9 @@ describe('Import', () => {
     })
 
     it('imports the other rows once the hiker skips a problem', async () => {
-        const { confirmImport } = await renderImport(readSample('over-daily-limit'))
+        const { user, confirmImport } = await renderImport(readSample('over-daily-limit'))
 
-        fireEvent(await screen.findByRole('switch'), 'valueChange', true)
+        await user.press(await screen.findByRole('switch'))
 
         expect(await confirmImport()).toHaveLength(2)
     })
