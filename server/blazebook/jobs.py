@@ -43,7 +43,7 @@ def enqueue_task(task: "Task[..., Any]", *args: object) -> bool:
     """Queue `task`, and return False instead of raising when the broker is unreachable."""
     try:
         # `argsrepr` keeps the arguments, which may be personal data, out of the worker's log.
-        task.s(*args).set(argsrepr="(...)").apply_async()
+        task.signature(args, options={"argsrepr": "(...)"}).apply_async()
     except OperationalError:
         logger.error("Broker unreachable; task %s was not queued", task.name)
         return False

@@ -15,8 +15,9 @@ TIME_ZONE_NAMES = frozenset(available_timezones())
 
 
 def normalize_email(email: str) -> str:
-    # `test_environment` only admits the reserved top-level domain `.test`.
-    return validate_email(email, check_deliverability=False, test_environment=True).normalized.lower()
+    # Flask-Mail cannot send to an address that needs SMTPUTF8. `test_environment` only admits the domain `.test`.
+    validated = validate_email(email, allow_smtputf8=False, check_deliverability=False, test_environment=True)
+    return validated.normalized.lower()
 
 
 def resolve_time_zone(name: str) -> str:

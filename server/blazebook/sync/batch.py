@@ -24,6 +24,12 @@ def set_deleted_at(record: SyncedRecord, deleted_at: datetime | None) -> None:
     record.erasure_due_at = None if deleted_at is None else get_current_time() + RESTORE_PERIOD
 
 
+def reschedule_erasure(parent: SyncedRecord) -> None:
+    """A child that arrives after its parent was erased must be erased too, after a restore period of its own."""
+    if parent.is_erased:
+        set_deleted_at(parent, parent.deleted_at)
+
+
 class Batch:
     """The edits of one push and the stored records that they name, loaded with one query per entity."""
 
@@ -76,6 +82,9 @@ class Batch:
         record.updated_at = edit.updated_at
         set_deleted_at(record, edit.deleted_at)
         self.changes.add(edit.entity.name, record)
+        for field_name, parent_name in edit.entity.parents.items():
+            if parent := self.records.get((parent_name, edit.values[field_name])):
+                reschedule_erasure(parent)
         self.records[edit.entity.name, edit.record_id] = record
         edit.status = PushStatus.APPLIED
         edit.has_effect = True

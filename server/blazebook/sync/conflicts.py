@@ -11,7 +11,7 @@ from blazebook.accounts.schemas import PrivacyPayload
 from blazebook.clock import get_current_time
 from blazebook.extensions import db
 from blazebook.logbook.models import ConflictCopy, DayLog, Hike, HikeStatus
-from blazebook.sync.batch import Batch, set_deleted_at
+from blazebook.sync.batch import Batch, reschedule_erasure, set_deleted_at
 from blazebook.sync.changes import EntityName
 from blazebook.sync.edits import Edit
 from blazebook.sync.fields import truncate_to_milliseconds
@@ -47,6 +47,7 @@ def keep_conflict_copy(batch: Batch, day_log: DayLog, losing_version: Edit | Day
     now = truncate_to_milliseconds(get_current_time())
     copy = ConflictCopy(id=copy_id, owner_id=batch.owner_id, day_log_id=day_log.id, notes=notes, updated_at=now)
     batch.write_server_change(EntityName.CONFLICT_COPY, copy)
+    reschedule_erasure(day_log)
     return True
 
 

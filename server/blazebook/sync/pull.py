@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, CompoundSelect, bindparam, literal, select
 from blazebook.accounts.models import Account
 from blazebook.extensions import db
 from blazebook.sync.changes import EntityName
-from blazebook.sync.entities import ENTITIES
+from blazebook.sync.entities import ENTITIES, Entity
 from blazebook.sync.record import SyncedRecord
 from blazebook.sync.schemas import PullResponse, RecordChange, create_record_change
 
@@ -38,15 +38,17 @@ def list_change_times(account: Account, since: datetime, limit: int) -> list[tup
     return [(EntityName(entity_name), changed_at) for entity_name, changed_at in rows]
 
 
-def load_changes(
+def load_records(
     account: Account, entity_names: set[EntityName], since: datetime, until: datetime
-) -> list[tuple[datetime, RecordChange]]:
-    changes = []
-    for entity in (ENTITIES[name] for name in entity_names):
-        statement = select(entity.model).where(match_changes(entity.model))
-        for record in db.session.scalars(statement, {"owner_id": account.id, "since": since, "until": until}):
-            changes.append((record.changed_at, create_record_change(entity, record)))
-    return sorted(changes, key=lambda change: change[0])
+) -> list[tuple[Entity, SyncedRecord]]:
+    """Return the records that changed after `since` and up to `until`, oldest change first."""
+    parameters = {"owner_id": account.id, "since": since, "until": until}
+    records = [
+        (entity, record)
+        for entity in (ENTITIES[name] for name in entity_names)
+        for record in db.session.scalars(select(entity.model).where(match_changes(entity.model)), parameters)
+    ]
+    return sorted(records, key=lambda pair: pair[1].changed_at)
 
 
 def pull_changes(account: Account, since: datetime, limit: int) -> PullResponse:
@@ -61,9 +63,10 @@ def pull_changes(account: Account, since: datetime, limit: int) -> PullResponse:
 
     page: list[RecordChange] = []
     json_length = 0
-    for changed_at, change in load_changes(account, {name for name, _ in change_times[:limit]}, since, until):
+    for entity, record in load_records(account, {name for name, _ in change_times[:limit]}, since, until):
+        change = create_record_change(entity, record)
         page.append(change)
         json_length += len(change.model_dump_json(exclude_none=True))
-        if json_length >= MAX_PAGE_JSON_LENGTH and changed_at < until:
-            return PullResponse(changes=page, cursor=changed_at, has_more=True)
+        if json_length >= MAX_PAGE_JSON_LENGTH and record.changed_at < until:
+            return PullResponse(changes=page, cursor=record.changed_at, has_more=True)
     return PullResponse(changes=page, cursor=until, has_more=has_more)

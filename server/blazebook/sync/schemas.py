@@ -82,7 +82,7 @@ class PullResponse(ApiModel):
 def create_record_change(entity: Entity, record: SyncedRecord) -> RecordChange:
     # Stored values were validated when they were pushed.
     payload = entity.payload_schema.model_construct(**{name: getattr(record, name) for name in entity.field_names})
-    return RecordChange(
+    return RecordChange.model_construct(
         entity=entity.name,
         record_id=record.id,
         payload=payload,

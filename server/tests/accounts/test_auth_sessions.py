@@ -1,4 +1,6 @@
+import re
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 
@@ -98,3 +100,14 @@ def test_wrong_current_password_is_not_a_401(client):
     response = change_password(client, "wrong password")
 
     assert (response.status_code, list(response.json["fields"])) == (403, ["currentPassword"])
+
+
+def test_only_the_public_routes_answer_without_a_token(app, anonymous_client):
+    public_paths = {
+        path
+        for path, operations in app.api_doc["paths"].items()
+        for method in operations
+        if anonymous_client.open(re.sub(r"{\w+}", str(uuid4()), path), method=method).status_code != 401
+    }
+
+    assert public_paths == {"/health", "/auth/signup", "/auth/signin", "/auth/password-reset"}

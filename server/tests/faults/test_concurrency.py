@@ -52,15 +52,15 @@ def test_push_between_the_queries_of_one_page_is_not_skipped(client, create_phon
     hike = build_hike_item()
     day_log = build_day_log_item(hike)
     push(client, hike, day_log)
-    phone, load_changes = create_phone(), pull_module.load_changes
+    phone, load_records = create_phone(), pull_module.load_records
 
-    def push_then_load_changes(*arguments):
+    def push_then_load_records(*arguments):
         monkeypatch.undo()
         with ThreadPoolExecutor() as executor:
             executor.submit(push, phone, edit_item(hike, 1, name="Renamed"), build_day_log_item(hike)).result()
-        return load_changes(*arguments)
+        return load_records(*arguments)
 
-    monkeypatch.setattr(pull_module, "load_changes", push_then_load_changes)
+    monkeypatch.setattr(pull_module, "load_records", push_then_load_records)
     first_page = pull(client)
     second_page = pull(client, first_page["cursor"])
 

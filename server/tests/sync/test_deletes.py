@@ -158,3 +158,24 @@ def test_erased_photo_cannot_be_uploaded_again(client, photo, clock):
     expire_after(clock, days=30)
 
     assert upload_photo(client, photo["recordId"], create_image()).status_code == 404
+
+
+def test_photo_that_arrives_after_its_day_log_was_erased_is_erased_too(client, day_log, clock):
+    push(client, delete_item(day_log, 1))
+    expire_after(clock, days=30)
+    photo = build_photo_item(dayLogId=day_log["recordId"])
+    push(client, photo)
+
+    expire_after(clock, days=30)
+
+    assert is_deleted(client, photo)
+
+
+def test_notes_that_arrive_after_their_day_log_was_erased_are_erased_too(client, day_log, clock):
+    push(client, delete_item(day_log, 60))
+    expire_after(clock, days=30)
+    push(client, edit_item(day_log, 1, notes="From B"))
+
+    expire_after(clock, days=30)
+
+    assert [copy["payload"]["notes"] for copy in pull_entity(client, "conflictCopy")] == [""]
