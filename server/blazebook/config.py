@@ -59,8 +59,9 @@ def build_flask_config(settings: Settings) -> dict[str, object]:
             "pool_size": 10,
             # Statement parameters include notes, tokens and coordinates.
             "hide_parameters": True,
-            # JIT compilation takes longer than any of the application's queries.
-            "connect_args": {"options": "-c timezone=UTC -c jit=off", "connect_timeout": 5},
+            # JIT compilation takes longer than any of the application's queries. The default page cost, which
+            # assumes a spinning disk, makes the planner scan whole tables for the dashboard.
+            "connect_args": {"options": "-c timezone=UTC -c jit=off -c random_page_cost=1.1", "connect_timeout": 5},
         },
         "MAIL_SERVER": settings.mail_server,
         "MAIL_PORT": settings.mail_port,
@@ -80,7 +81,6 @@ def build_flask_config(settings: Settings) -> dict[str, object]:
         "COMPRESS_ALGORITHM": ["br", "zstd", "gzip"],
         "COMPRESS_BR_LEVEL": 6,
         "COMPRESS_ZSTD_LEVEL": 9,
-        "COMPRESS_LEVEL": 9,
         "COMPRESS_MIN_SIZE": 200,
     }
 
