@@ -4,8 +4,7 @@ from enum import StrEnum
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, Select, Uuid, and_, bindparam, select, union
-from sqlalchemy.orm import aliased
+from sqlalchemy import BindParameter, CompoundSelect, Select, Uuid, bindparam, select, union
 
 from blazebook.accounts.models import Account, LocationVisibility, Privacy, Profile, ProfileVisibility
 from blazebook.extensions import db
@@ -37,11 +36,17 @@ class Relationship(NamedTuple):
     has_blocked_me: bool
 
 
-_viewer_id = bindparam("viewer_id", type_=Uuid)
-_my_follow, _their_follow = aliased(Follow), aliased(Follow)
-_my_block, _their_block = aliased(Block), aliased(Block)
+def select_followee_ids(account_id: UUID | BindParameter[UUID]) -> Select[UUID]:
+    return select(Follow.followee_id).where(Follow.follower_id == account_id)
 
-# Built once, since building it takes longer than running it.
+
+def select_follower_ids(account_id: UUID | BindParameter[UUID]) -> Select[UUID]:
+    return select(Follow.follower_id).where(Follow.followee_id == account_id)
+
+
+_viewer_id = bindparam("viewer_id", type_=Uuid[UUID]())
+
+# Built once, since building it takes longer than running it. The columns are the fields of `Relationship`.
 _RELATIONSHIP_STATEMENT = (
     select(
         Profile.id,
@@ -55,17 +60,15 @@ _RELATIONSHIP_STATEMENT = (
         Privacy.location_visibility,
         Privacy.sharing_enabled,
         Profile.id == _viewer_id,
-        _my_follow.is_tramily.is_not(None),
-        _my_follow.is_tramily.is_(True),
-        _their_follow.is_tramily.is_not(None),
-        _their_follow.is_tramily.is_(True),
-        Profile.id.in_(select(_my_block.blocked_id).where(_my_block.blocker_id == _viewer_id)),
-        Profile.id.in_(select(_their_block.blocker_id).where(_their_block.blocked_id == _viewer_id)),
+        Profile.id.in_(select_followee_ids(_viewer_id)),
+        Profile.id.in_(select_followee_ids(_viewer_id).where(Follow.is_tramily)),
+        Profile.id.in_(select_follower_ids(_viewer_id)),
+        Profile.id.in_(select_follower_ids(_viewer_id).where(Follow.is_tramily)),
+        Profile.id.in_(select(Block.blocked_id).where(Block.blocker_id == _viewer_id)),
+        Profile.id.in_(select(Block.blocker_id).where(Block.blocked_id == _viewer_id)),
     )
-    .join(Account, and_(Account.id == Profile.id, Account.deleted_at.is_(None)))
     .join(Privacy, Privacy.id == Profile.id)
-    .outerjoin(_my_follow, and_(_my_follow.follower_id == _viewer_id, _my_follow.followee_id == Profile.id))
-    .outerjoin(_their_follow, and_(_their_follow.followee_id == _viewer_id, _their_follow.follower_id == Profile.id))
+    .where(Profile.id.not_in(select(Account.id).where(Account.deleted_at.is_not(None))))
     .order_by(Profile.trail_name_search_key)
 )
 
@@ -75,19 +78,11 @@ AccountIds = list[UUID] | Select[UUID] | CompoundSelect[UUID]
 def list_relationships(viewer_id: UUID, account_ids: AccountIds) -> list[Relationship]:
     """Return the undeleted accounts among `account_ids`, ordered by trail name, with one SQL statement."""
     rows = db.session.execute(_RELATIONSHIP_STATEMENT.where(Profile.id.in_(account_ids)), {"viewer_id": viewer_id})
-    return [Relationship._make(row) for row in rows]
+    return [Relationship._make(row) for row in rows.all()]
 
 
 def find_relationship(viewer_id: UUID, account_id: UUID) -> Relationship | None:
     return next(iter(list_relationships(viewer_id, [account_id])), None)
-
-
-def select_followee_ids(account_id: UUID) -> Select[UUID]:
-    return select(Follow.followee_id).where(Follow.follower_id == account_id)
-
-
-def select_follower_ids(account_id: UUID) -> Select[UUID]:
-    return select(Follow.follower_id).where(Follow.followee_id == account_id)
 
 
 def select_group_member_ids(viewer_id: UUID, group: HikerGroup) -> CompoundSelect[UUID]:
