@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright'
 import { format } from 'date-fns'
-import { APPALACHIAN_ROUTE, createSharedHike } from './steps/webPages'
+import { APPALACHIAN_ROUTE, createPasswordResetUrl, createSharedHike } from './steps/webPages'
 import { getDateDaysAgo } from './support/records'
 import { expect, test } from './support/test'
 
@@ -21,6 +21,9 @@ const PAGES: Record<string, () => Promise<string>> = {
         (await createSharedHike({ hike: { status: 'completed' }, dayCount: 20 })).shareUrl,
     'share page without a hike': async () => (await createSharedHike({ hike: null })).shareUrl,
     'public profile': async () => (await createSharedHike(ACTIVE_HIKE)).profileUrl,
+    'password reset form': createPasswordResetUrl,
+    'expired password reset page': async () => '/reset-password/unknown',
+    'expired download page': async () => '/downloads/unknown',
     'inactive link page': async () => '/s/unknown',
     'not found page': async () => '/u/unknown',
 }

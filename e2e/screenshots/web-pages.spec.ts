@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test'
-import { APPALACHIAN_ROUTE, createSharedHike, type Scenario } from '../steps/webPages'
+import { APPALACHIAN_ROUTE, createPasswordResetUrl, createSharedHike, type Scenario } from '../steps/webPages'
 import { captureScreen } from '../support/captureScreen'
 import { getDateDaysAgo } from '../support/records'
 import { test } from '../support/test'
@@ -122,4 +122,7 @@ test('pages of the demo hiker', async ({ page }) => {
 test('message pages', async ({ page }) => {
     await capturePage(page, '/s/unknown', 'inactive-link')
     await capturePage(page, '/u/unknown', 'not-found')
+    await capturePage(page, '/downloads/unknown', 'download-expired')
+    await capturePage(page, '/reset-password/unknown', 'password-reset-expired')
+    await capturePage(page, await createPasswordResetUrl(), 'password-reset')
 })

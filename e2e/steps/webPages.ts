@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process'
 import { randomUUID } from 'node:crypto'
 import { readFile } from 'node:fs/promises'
 import path from 'node:path'
@@ -11,7 +12,7 @@ import {
     updatePrivacy,
     updateProfile,
 } from '../support/api'
-import { PROJECT_DIRECTORY } from '../support/environment'
+import { PROJECT_DIRECTORY, SERVER_ENVIRONMENT } from '../support/environment'
 import { buildDayLog, buildHike, buildSection, getDateDaysAgo } from '../support/records'
 
 export type Scenario = {
@@ -78,4 +79,24 @@ export async function createSharedHike(scenario: Scenario) {
     }
     const link = await callApi(hiker, 'POST', '/share-links', { label: 'Family', includesJournal })
     return { hiker, linkId: link.id, shareUrl: link.url, profileUrl: `/u/${encodeURIComponent(hiker.trailName)}` }
+}
+
+const PRINT_RESET_MAIL_SCRIPT = `
+import sys
+from blazebook.accounts.password_reset import create_reset_mail
+from blazebook.accounts.service import find_account_by_email
+from dev.wsgi import app
+with app.app_context():
+    print(create_reset_mail(find_account_by_email(sys.argv[1])).body)
+`
+
+/** Returns the link of a new hiker's password reset mail, which the development server only prints to its log. */
+export async function createPasswordResetUrl() {
+    const { email } = await createHiker()
+    const mailBody = execFileSync('.venv/bin/python', ['-c', PRINT_RESET_MAIL_SCRIPT, email], {
+        cwd: path.join(PROJECT_DIRECTORY, 'server'),
+        env: { ...process.env, ...SERVER_ENVIRONMENT },
+        encoding: 'utf8',
+    })
+    return String(mailBody.match(/http\S+/))
 }

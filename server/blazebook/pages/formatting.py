@@ -37,6 +37,9 @@ class Formatter:
         """Format `miles` in the hiker's unit, without the unit: `1,234.5`, `211.0`, `0`."""
         return f"{self.convert_miles(miles).quantize(Decimal('0.1'), ROUND_HALF_UP):,}" if miles else "0"
 
+    def format_whole_number(self, miles: int) -> str:
+        return f"{round(self.convert_miles(Decimal(miles))):,}"
+
     def format_distance(self, miles: Decimal) -> str:
         return f"{self.format_number(miles)}\N{NO-BREAK SPACE}{self.unit}"
 

@@ -44,6 +44,13 @@ def test_milestone_keeps_its_calendar_date_in_any_time_zone(account, open_profil
     assert get_text(open_profile(), "[data-section=timeline] li") == "100 lifetime miles Mar 16"
 
 
+def test_milestone_uses_the_unit_of_the_hiker(account, open_profile):
+    account.profile.distance_unit = "km"
+    create_milestone(account, kind="miles_1000")
+
+    assert get_text(open_profile(), "[data-section=timeline] h3") == "1,609 lifetime kilometers"
+
+
 def test_private_and_unknown_names_get_the_same_404(account, open_profile, anonymous_client):
     account.privacy.profile_visibility = "private"
 

@@ -35,7 +35,7 @@
         {% for kind, threshold in thresholds.items() %}
         {% set milestone = resume.milestones | selectattr("kind", "eq", kind) | first %}
         <li>
-            <p class="medal {{ 'medal-earned' if milestone or threshold <= resume.lifetime_miles }}"><span>{{ "{:,}".format(threshold) }} <small>miles</small></span></p>
+            <p class="medal {{ 'medal-earned' if milestone or threshold <= resume.lifetime_miles }}"><span>{{ format.format_whole_number(threshold) }} <small>{{ format.unit }}</small></span></p>
             {% if milestone %}{{ format.format_month(milestone.achieved_at.date()) }}
             {% elif threshold <= resume.lifetime_miles %}Reached
             {% elif threshold == next_threshold %}{{ format.format_distance(threshold - resume.lifetime_miles) }} to&nbsp;go
@@ -58,7 +58,7 @@
         {% elif milestone.kind == "section_completed" %}
             {{ render_row("check-circle-outline", "Finished " ~ milestone.section_name, milestone.hike_name, date_text) }}
         {% else %}
-            {{ render_row("medal-outline", "{:,} lifetime miles".format(thresholds[milestone.kind]), milestone.hike_name, date_text) }}
+            {{ render_row("medal-outline", format.format_whole_number(thresholds[milestone.kind]) ~ " lifetime " ~ format.unit_name, milestone.hike_name, date_text) }}
         {% endif %}
         {% endfor %}
     </ol>
