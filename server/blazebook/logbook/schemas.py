@@ -1,6 +1,7 @@
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, StrictBool, ValidationInfo, field_validator
+from pydantic import Field, StrictBool
 
 from blazebook.logbook.models import HikeDirection, HikeStatus, MilestoneKind
 from blazebook.schemas import ApiModel
@@ -14,6 +15,7 @@ from blazebook.sync.fields import (
     RecordTimestamp,
     SortIndex,
     TrailMiles,
+    require_at_least,
 )
 
 
@@ -24,15 +26,7 @@ class HikePayload(ApiModel):
     status: HikeStatus
     planned_miles: TrailMiles | None = None
     start_date: CalendarDate | None = None
-    end_date: CalendarDate | None = None
-
-    @field_validator("end_date")
-    @classmethod
-    def check_date_order(cls, end_date: CalendarDate | None, info: ValidationInfo) -> CalendarDate | None:
-        start_date = info.data.get("start_date")
-        if start_date is not None and end_date is not None and end_date < start_date:
-            raise ValueError(f"endDate ({end_date}) must be >= startDate ({start_date})")
-        return end_date
+    end_date: Annotated[CalendarDate | None, require_at_least("start_date")] = None
 
 
 class SectionPayload(ApiModel):
@@ -48,20 +42,12 @@ class DayLogPayload(ApiModel):
     hike_id: UUID
     date: CalendarDate
     start_mile: TrailMiles | None = None
-    end_mile: TrailMiles | None = None
+    end_mile: Annotated[TrailMiles | None, require_at_least("start_mile")] = None
     miles: DailyMiles
     notes: Notes = ""
     camp_name: OptionalName | None = None
     is_descending: StrictBool = False
     is_estimated: StrictBool = False
-
-    @field_validator("end_mile")
-    @classmethod
-    def check_mile_order(cls, end_mile: TrailMiles | None, info: ValidationInfo) -> TrailMiles | None:
-        start_mile = info.data.get("start_mile")
-        if start_mile is not None and end_mile is not None and end_mile < start_mile:
-            raise ValueError(f"endMile ({end_mile}) must be >= startMile ({start_mile})")
-        return end_mile
 
 
 class ConflictCopyPayload(ApiModel):

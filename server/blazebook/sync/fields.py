@@ -3,9 +3,10 @@
 import re
 from datetime import date, datetime
 from decimal import Decimal
-from typing import Annotated
+from typing import Annotated, Any
 
-from pydantic import AfterValidator, BeforeValidator, Field, PlainSerializer, StrictInt, WithJsonSchema
+from pydantic import AfterValidator, BeforeValidator, Field, PlainSerializer, StrictInt, ValidationInfo, WithJsonSchema
+from pydantic.alias_generators import to_camel
 
 from blazebook.schemas import Sanitized, Timestamp, constrain_text
 
@@ -27,6 +28,18 @@ def require_iso_date(value: object) -> object:
 
 def truncate_to_milliseconds(value: datetime) -> datetime:
     return value.replace(microsecond=value.microsecond // 1000 * 1000)
+
+
+def require_at_least(start_field_name: str) -> AfterValidator:
+    """Check the end of a range against its start, an earlier field of the same model. Either may be None."""
+
+    def check_order(end: Any, info: ValidationInfo) -> Any:
+        start = info.data.get(start_field_name)
+        if start is not None and end is not None and end < start:
+            raise ValueError(f"Input ({end}) should be greater than or equal to {to_camel(start_field_name)} ({start})")
+        return end
+
+    return AfterValidator(check_order)
 
 
 def describe_miles(max_miles: int) -> WithJsonSchema:
