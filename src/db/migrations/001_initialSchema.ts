@@ -68,6 +68,11 @@ CREATE INDEX dayLogsByHike ON dayLogs (hikeId, date, miles, isEstimated, deleted
 CREATE INDEX dayLogsByDate ON dayLogs (date) WHERE deletedAt IS NULL;
 CREATE INDEX deletedDayLogs ON dayLogs (deletedAt) WHERE deletedAt IS NOT NULL;
 
+CREATE TABLE dayLogSearchTexts (dayLogId TEXT PRIMARY KEY, foldedText TEXT NOT NULL) STRICT;
+CREATE TRIGGER removeStaleSearchText AFTER UPDATE OF notes, campName ON dayLogs BEGIN
+    DELETE FROM dayLogSearchTexts WHERE dayLogId = old.id;
+END;
+
 CREATE TABLE trailGhosts (
     id TEXT PRIMARY KEY,
     name TEXT NOT NULL,
