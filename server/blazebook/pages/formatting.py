@@ -4,11 +4,12 @@ from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from decimal import ROUND_HALF_UP, Decimal
 
+from babel import Locale
 from babel.dates import format_date, format_datetime, format_timedelta
 
 from blazebook.accounts.models import DistanceUnit
 
-LOCALE = "en_US"
+LOCALE = Locale("en", "US")
 KILOMETERS_PER_MILE = Decimal("1.609344")
 
 
