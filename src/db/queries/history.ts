@@ -20,20 +20,6 @@ export function listDayLogsForExport(reader: Reader, hikeId: string): Promise<Da
     return selectRecords(reader, 'dayLog', 'WHERE hikeId = ? AND deletedAt IS NULL ORDER BY date, rowid', [hikeId])
 }
 
-export type JournalEntry = Pick<DayLog, 'id' | 'hikeId' | 'date' | 'miles' | 'campName' | 'notes'> & {
-    hikeName: string
-}
-
-/** Returns the logs of all hikes that have notes or a camp name, newest first. */
-export function listJournalEntries(reader: Reader): Promise<JournalEntry[]> {
-    return reader.getAll(
-        `SELECT dayLogs.id, hikeId, date, miles, campName, notes, hikes.name AS hikeName
-         FROM dayLogs JOIN hikes ON hikes.id = hikeId
-         WHERE dayLogs.deletedAt IS NULL AND hikes.deletedAt IS NULL AND (notes != '' OR campName != '')
-         ORDER BY date DESC`
-    )
-}
-
 export type HikePhoto = PhotoAttachment & Pick<DayLog, 'date' | 'campName'>
 
 /** Returns the hike's photos, newest day first. SQLite reads a negative `limit` as no limit. */

@@ -2,36 +2,36 @@ import { useRouter } from 'expo-router'
 import { StyleSheet, View } from 'react-native'
 import { sizes, spacing } from '@/constants/layout'
 import { fontFamilies } from '@/constants/typography'
-import type { JournalEntry } from '@/db/queries/history'
+import type { SearchResult } from '@/db/queries/search'
 import { Text } from '@/modules/core/components/Text'
 import { Touchable } from '@/modules/core/components/Touchable'
 import { formatWeekdayDate } from '@/modules/core/formatting/dates'
 import { joinDetails } from '@/modules/core/formatting/joinDetails'
 import { useDistanceFormat } from '@/modules/core/hooks/useDistanceFormat'
 import { useTheme } from '@/modules/core/theme/ThemeProvider'
-import { createExcerpt } from '../journalSearch'
+import { createExcerpt } from '../excerpt'
 
-type Props = { entry: JournalEntry; terms: readonly string[]; today: string; showsHikeName: boolean }
+type Props = { result: SearchResult; terms: readonly string[]; today: string; showsHikeName: boolean }
 
-export function SearchResultRow({ entry, terms, today, showsHikeName }: Props) {
+export function SearchResultRow({ result, terms, today, showsHikeName }: Props) {
     const router = useRouter()
     const { formatDistance } = useDistanceFormat()
     return (
         <Touchable
             feedback="highlight"
-            onPress={() => router.push({ pathname: '/day-editor', params: { dayLogId: entry.id } })}
+            onPress={() => router.push({ pathname: '/day-editor', params: { dayLogId: result.id } })}
             style={styles.row}
         >
             <View style={styles.details}>
                 <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.date}>
-                    {joinDetails(formatWeekdayDate(entry.date, today), showsHikeName && entry.hikeName)}
+                    {joinDetails(formatWeekdayDate(result.date, today), showsHikeName && result.hikeName)}
                 </Text>
                 <Text variant="caption" color="textSecondary" isTabular>
-                    {formatDistance(entry.miles)}
+                    {formatDistance(result.miles)}
                 </Text>
             </View>
-            {entry.campName ? <Excerpt text={entry.campName} terms={terms} variant="bodyMedium" /> : null}
-            {entry.notes ? <Excerpt text={entry.notes} terms={terms} variant="callout" /> : null}
+            {result.campName ? <Excerpt text={result.campName} terms={terms} variant="bodyMedium" /> : null}
+            {result.notes ? <Excerpt text={result.notes} terms={terms} variant="callout" /> : null}
         </Touchable>
     )
 }

@@ -3,15 +3,11 @@ import { useDeferredValue, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { spacing } from '@/constants/layout'
-import { listJournalEntries } from '@/db/queries/history'
-import { QueryState } from '@/modules/core/components/QueryState'
 import { Screen } from '@/modules/core/components/Screen'
 import { SearchField } from '@/modules/core/components/SearchField'
 import { SegmentedControl } from '@/modules/core/components/SegmentedControl'
 import { useContentStyle } from '@/modules/core/hooks/useContentStyle'
-import { useLocalQuery } from '@/modules/core/session/useLocalQuery'
 import { SearchResults } from '../components/SearchResults'
-import { indexEntries } from '../journalSearch'
 
 const SCOPES = ['thisHike', 'allHikes'] as const
 const MAX_QUERY_LENGTH = 100
@@ -23,9 +19,6 @@ export function SearchScreen() {
     const [query, setQuery] = useState('')
     const [scope, setScope] = useState<(typeof SCOPES)[number]>('thisHike')
     const deferredQuery = useDeferredValue(query)
-    const entries = useLocalQuery(['journalIndex'], (database) => listJournalEntries(database).then(indexEntries), {
-        gcTime: 0,
-    })
 
     return (
         <Screen>
@@ -47,15 +40,7 @@ export function SearchScreen() {
                     />
                 ) : null}
             </View>
-            <QueryState query={entries}>
-                {(data) => (
-                    <SearchResults
-                        entries={data}
-                        query={deferredQuery}
-                        hikeId={hikeId && scope === 'thisHike' ? hikeId : null}
-                    />
-                )}
-            </QueryState>
+            <SearchResults text={deferredQuery} hikeId={hikeId && scope === 'thisHike' ? hikeId : null} />
         </Screen>
     )
 }

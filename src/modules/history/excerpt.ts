@@ -1,38 +1,9 @@
-import type { JournalEntry } from '@/db/queries/history'
-import { foldText } from '@/domain/foldText'
+import { foldForSearch } from '@/domain/searchTerms'
 
 const EXCERPT_LEAD_LENGTH = 30
 const EXCERPT_LENGTH = 160
 
-export type IndexedEntry = JournalEntry & { foldedText: string }
-
-/** Phone keyboards type curly apostrophes, and spreadsheets straight ones. */
-function foldForSearch(text: string): string {
-    return foldText(text).replaceAll('’', "'")
-}
-
-/** Folds each entry once, because SQLite's LIKE ignores neither accents nor the case of non-ASCII letters. */
-export function indexEntries(entries: readonly JournalEntry[]): IndexedEntry[] {
-    return entries.map((entry) => ({ ...entry, foldedText: foldForSearch(`${entry.campName ?? ''}\n${entry.notes}`) }))
-}
-
-export function splitTerms(query: string): string[] {
-    return foldForSearch(query).split(/\s+/).filter(Boolean)
-}
-
-/** Returns the entries that contain all `terms`, in one hike or, for a null `hikeId`, in all. */
-export function searchEntries(
-    entries: readonly IndexedEntry[],
-    terms: readonly string[],
-    hikeId: string | null
-): IndexedEntry[] {
-    return entries.filter(
-        (entry) =>
-            (hikeId === null || entry.hikeId === hikeId) && terms.every((term) => entry.foldedText.includes(term))
-    )
-}
-
-export type TextSegment = { offset: number; text: string; isMatch: boolean }
+type TextSegment = { offset: number; text: string; isMatch: boolean }
 
 /** Splits `text` into matching and other segments, cut to start shortly before its first match. */
 export function createExcerpt(text: string, terms: readonly string[]): TextSegment[] {
