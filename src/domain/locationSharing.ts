@@ -1,7 +1,7 @@
 import { type Coordinate, calculateDistanceM } from './geo'
 
 export const PING_INTERVAL_MS = 15 * 60_000
-const PING_DISTANCE_M = 500
+export const PING_DISTANCE_M = 500
 
 export interface Position extends Coordinate {
     accuracyM: number

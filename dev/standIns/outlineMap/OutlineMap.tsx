@@ -5,7 +5,7 @@ import type { MapMarker, MapViewProps } from '@/adapters/mapView'
 import type { Coordinate } from '@/domain/geo'
 import { createProjection, projectOutlines, type Size } from './outlines'
 
-const CLUSTER_RADIUS_PX = 30
+const CLUSTER_RADIUS_PX = 40
 
 interface MarkerGroup {
     x: number

@@ -1,5 +1,5 @@
 // Outlines: Natural Earth (world-atlas) and the U.S. Census Bureau (us-atlas), both in the public domain.
-import { type GeoProjection, geoCentroid, geoMercator, geoPath } from 'd3-geo'
+import { type GeoProjection, geoMercator, geoPath } from 'd3-geo'
 import type { FeatureCollection } from 'geojson'
 import { feature, mesh } from 'topojson-client'
 import type { GeometryCollection, Topology } from 'topojson-specification'
@@ -10,7 +10,7 @@ import type { Region } from '@/domain/geo'
 
 type Atlas<Layer extends string> = Topology<Record<Layer, GeometryCollection>>
 
-const MIN_STATE_LABEL_SCALE = 1200
+const MIN_LABELED_AREA_PX2 = 16_000
 
 const world = worldAtlas as unknown as Atlas<'countries' | 'land'>
 const states = statesAtlas as unknown as Atlas<'states'>
@@ -44,7 +44,7 @@ export function createProjection(region: Region, size: Size, insets: MapViewProp
 export function projectOutlines(projection: GeoProjection) {
     const createPath = geoPath(projection)
     const stateFeatures: FeatureCollection = feature(states, states.objects.states)
-    const labeledStates = projection.scale() < MIN_STATE_LABEL_SCALE ? [] : stateFeatures.features
+    const labeledStates = stateFeatures.features.filter((state) => createPath.area(state) > MIN_LABELED_AREA_PX2)
     return {
         landPath: createPath(feature(world, world.objects.land)) ?? '',
         borderPath: [
@@ -52,7 +52,7 @@ export function projectOutlines(projection: GeoProjection) {
             createPath(mesh(states, states.objects.states, (a, b) => a !== b)),
         ].join(''),
         labels: labeledStates.map((state) => {
-            const [x, y] = projection(geoCentroid(state)) ?? [0, 0]
+            const [x, y] = createPath.centroid(state)
             return { name: String(state.properties?.name).toUpperCase(), x, y }
         }),
     }

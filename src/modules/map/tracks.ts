@@ -30,6 +30,19 @@ export function listTrackPings(track: Track): MapPing[] {
     return [track.latestPing, ...track.earlierPings]
 }
 
+/** A hiker's latest ping is identified by the hiker, so that its marker and the selection move with a new ping. */
+export function getMarkerId(track: Track, ping: MapPing): string {
+    return ping.id === track.latestPing.id ? track.hiker.userId : ping.id
+}
+
+export function findMarkedPing(tracks: Track[], markerId: string | null): { track: Track; ping: MapPing } | null {
+    for (const track of tracks) {
+        const ping = listTrackPings(track).find((candidate) => getMarkerId(track, candidate) === markerId)
+        if (ping) return { track, ping }
+    }
+    return null
+}
+
 /** Returns the most recently located hiker first. `pingList` can be a response for wider filters. */
 export function buildTracks(pingList: PingList, filters: MapFilters, viewerId: string, nowMs: number): Track[] {
     const isInGroup = (hiker: MapHiker) =>

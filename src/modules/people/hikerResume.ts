@@ -2,7 +2,7 @@ import type { HikerProgress } from '@/data/api/socialTypes'
 import type { HikeStatus } from '@/domain/records'
 import { buildTimeline, type ResumeHike, type TimelineEvent } from '@/domain/timeline'
 
-export interface HikerResume {
+interface HikerResume {
     lifetimeMiles: number
     hikeCounts: Record<HikeStatus, number>
     hikes: ResumeHike[]
@@ -14,9 +14,5 @@ export function toHikerResume({ resume }: HikerProgress): HikerResume {
     const hikes = resume.hikes.map((hike) => ({ ...hike, totalMiles: hike.loggedMiles }))
     const hikeCounts = { planned: 0, active: 0, completed: 0 }
     for (const { status } of hikes) hikeCounts[status] += 1
-    const milestones = resume.milestones.map((milestone) => ({
-        ...milestone,
-        hikeId: hikes.find(({ name }) => name === milestone.hikeName)?.id ?? null,
-    }))
-    return { lifetimeMiles: resume.lifetimeMiles, hikeCounts, hikes, timeline: buildTimeline(hikes, milestones) }
+    return { lifetimeMiles: resume.lifetimeMiles, hikeCounts, hikes, timeline: buildTimeline(hikes, resume.milestones) }
 }

@@ -1,9 +1,9 @@
-import { startOfMinute } from 'date-fns'
+import { endOfMinute } from 'date-fns'
 import { useMemo } from 'react'
 import { useClockValue } from '../session/useClockValue'
 
-/** Returns the start of the current minute, for texts such as "3 h ago". */
+/** Returns the end of the current minute, for texts such as "3 h ago". */
 export function useCurrentTime(): Date {
-    const minute = useClockValue((now) => startOfMinute(now).toISOString())
+    const minute = useClockValue((now) => endOfMinute(now).toISOString())
     return useMemo(() => new Date(minute), [minute])
 }

@@ -1,3 +1,4 @@
+import { isSameDay } from 'date-fns'
 import { useRouter } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { SectionList, StyleSheet, View } from 'react-native'
@@ -35,9 +36,10 @@ export function DashboardList({ hikers, updatedAt, onRefresh }: Props) {
         data: hikers.filter((hiker) => getSectionKey(hiker) === key),
     })).filter(({ data }) => data.length > 0)
 
+    const footerKey = isSameDay(updatedAt, now) ? 'dashboard.footer' : 'dashboard.outdatedFooter'
     const footer = (
         <View style={styles.footer}>
-            <GroupFooter>{t('dashboard.footer', { time: formatTimestamp(updatedAt, now) })}</GroupFooter>
+            <GroupFooter>{t(footerKey, { time: formatTimestamp(updatedAt, now) })}</GroupFooter>
             <Group>
                 <Row
                     icon="account-multiple-outline"

@@ -18,7 +18,7 @@ export function LocationHistoryGroup({ status, isRecording }: Props) {
     const missingPositionText = isRecording ? t('history.locating') : t('history.never')
 
     return (
-        <Group title={t('history.title')} footer={t('history.footer')}>
+        <Group title={t('history.title')} footer={t(isOnline ? 'history.footer' : 'deletion.needsConnection')}>
             <Row
                 title={t('history.lastSaved')}
                 value={lastRecordedAt ? formatTimeAgo(lastRecordedAt, now) : missingPositionText}
@@ -31,7 +31,6 @@ export function LocationHistoryGroup({ status, isRecording }: Props) {
             <Row
                 title={t('deletion.all')}
                 titleColor="danger"
-                subtitle={isOnline ? null : t('deletion.needsConnection')}
                 disabled={!isOnline || isPending}
                 onPress={() => requestDeletion('all')}
             />

@@ -16,13 +16,13 @@ const SHARING_ICONS = {
     recording: 'access-point',
 } as const
 
-export type MapFilterBarProps = {
+type Props = {
     filters: MapFilters
     onTimeChange: (time: TimeFilter) => void
     onGroupChange: (group: GroupFilter) => void
 }
 
-export function MapFilterBar({ filters, onTimeChange, onGroupChange }: MapFilterBarProps) {
+export function MapFilterBar({ filters, onTimeChange, onGroupChange }: Props) {
     const { t } = useTranslation('map')
     const { mode } = useSharingState()
     const [isPanelOpen, setIsPanelOpen] = useState(false)

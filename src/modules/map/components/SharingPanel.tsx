@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { spacing } from '@/constants/layout'
-import { getAudience } from '@/domain/locationSharing'
+import { convertToMiles } from '@/domain/distance'
+import { getAudience, PING_DISTANCE_M } from '@/domain/locationSharing'
 import { Group } from '@/modules/core/components/Group'
 import { GroupTitle } from '@/modules/core/components/GroupLabels'
 import { Notice } from '@/modules/core/components/Notice'
@@ -9,6 +10,7 @@ import { SegmentedControl } from '@/modules/core/components/SegmentedControl'
 import { Sheet } from '@/modules/core/components/Sheet'
 import { SwitchRow } from '@/modules/core/components/SwitchRow'
 import { describeError } from '@/modules/core/formatting/describeError'
+import { useDistanceFormat } from '@/modules/core/hooks/useDistanceFormat'
 import { usePrivacy } from '@/modules/core/session/usePrivacy'
 import { useSharingActions } from '../hooks/useSharingActions'
 import { useSharingState } from '../hooks/useSharingState'
@@ -17,9 +19,11 @@ import { LocationHistoryGroup } from './LocationHistoryGroup'
 import { UnsyncedPrivacyNotice } from './UnsyncedPrivacyNotice'
 
 const VISIBILITIES = ['tramily', 'broad'] as const
+const PING_DISTANCE_MILES = convertToMiles(PING_DISTANCE_M / 1000, 'km')
 
 function SharingSettings() {
     const { t } = useTranslation('map')
+    const { formatDistance } = useDistanceFormat()
     const privacy = usePrivacy()
     const { mode, access, status } = useSharingState()
     const actions = useSharingActions()
@@ -30,7 +34,7 @@ function SharingSettings() {
             <Group>
                 <SwitchRow
                     title={t('sharing.switch')}
-                    subtitle={t('sharing.switchHint')}
+                    subtitle={t('sharing.switchHint', { distance: formatDistance(PING_DISTANCE_MILES) })}
                     value={privacy.sharingEnabled}
                     onChange={actions.setSharingEnabled}
                 />

@@ -10,9 +10,9 @@ import { IconButton } from '@/modules/core/components/IconButton'
 import { Screen } from '@/modules/core/components/Screen'
 import { useTheme } from '@/modules/core/theme/ThemeProvider'
 import type { MapCamera } from '../hooks/useMapCamera'
-import { getMarkerId, useMapOverlays } from '../hooks/useMapOverlays'
+import { useMapOverlays } from '../hooks/useMapOverlays'
 import type { TracksQuery } from '../hooks/useTracks'
-import { listTrackPings, type Track, toCoordinate } from '../tracks'
+import { findMarkedPing, type Track, toCoordinate } from '../tracks'
 import { HikerListSheet } from './HikerListSheet'
 import { MapSummary } from './MapSummary'
 import { PinCard } from './PinCard'
@@ -30,14 +30,6 @@ type Props = {
     selectedMarkerId: string | null
     onSelectMarker: (markerId: string | null) => void
     onFocusHiker: (hikerId: string) => void
-}
-
-function findSelection(tracks: Track[], markerId: string | null) {
-    for (const track of tracks) {
-        const ping = listTrackPings(track).find((candidate) => getMarkerId(track, candidate) === markerId)
-        if (ping) return { track, ping }
-    }
-    return null
 }
 
 export function TrackMap({
@@ -58,7 +50,7 @@ export function TrackMap({
     const [listedHikerIds, setListedHikerIds] = useState<string[]>([])
     const overlays = useMapOverlays(tracks, camera.visibleRegion, selectedMarkerId)
     const mapInsets = useMemo(() => ({ top: topHeight, bottom: cardHeight + sizes.gutter }), [topHeight, cardHeight])
-    const selection = findSelection(tracks, selectedMarkerId)
+    const selection = findMarkedPing(tracks, selectedMarkerId)
     const selectTracks = (hikerIds: string[]) => tracks.filter((track) => hikerIds.includes(track.hiker.userId))
 
     function openCluster(hikerIds: string[]) {

@@ -6,38 +6,34 @@ import type { Region } from '@/domain/geo'
 import { getAvatarColor } from '@/modules/core/components/avatarStyle'
 import { useTheme } from '@/modules/core/theme/ThemeProvider'
 import { ClusterPin, HikerPin, WaypointPin } from '../components/Pins'
-import { selectWaypoints, splitIntoRoutes, type Track, toCoordinate } from '../tracks'
+import { findMarkedPing, getMarkerId, selectWaypoints, splitIntoRoutes, type Track, toCoordinate } from '../tracks'
 import { usePingDescriber } from './usePingDescriber'
 
 const Z_INDEXES = { waypoint: 1, hiker: 2, selected: 3 }
 
-/** A hiker's latest ping is identified by the hiker, so that its marker and the selection move with a new ping. */
-export function getMarkerId(track: Track, ping: MapPing): string {
-    return ping.id === track.latestPing.id ? track.hiker.userId : ping.id
-}
-
+/** Hikers share a trail, so only one track gets a line: the selected hiker's, else the user's, else the most recent. */
 export function useMapOverlays(
     tracks: Track[],
     visibleRegion: Region,
     selectedMarkerId: string | null
 ): Pick<MapViewProps, 'markers' | 'routes' | 'getClusterAppearance'> {
     const { t } = useTranslation('map')
-    const { colors, scheme } = useTheme()
+    const { accent } = useTheme().colors
     const describePing = usePingDescriber()
 
     return useMemo(() => {
-        const waypoints = new Set(selectWaypoints(tracks, visibleRegion))
-        // The avatar colors are too dark for a line on the dark map.
-        const getTrackColor = (track: Track) =>
-            scheme === 'dark' ? colors.accent : getAvatarColor(track.hiker.trailName)
+        const selection = findMarkedPing(tracks, selectedMarkerId)
+        const routeTrack = selection?.track ?? tracks.find((track) => track.isMine) ?? tracks[0]
+        const tracksByPriority = routeTrack ? [routeTrack, ...tracks.filter((track) => track !== routeTrack)] : []
+        const waypoints = new Set([...selectWaypoints(tracksByPriority, visibleRegion), selection?.ping])
 
         function createMarker(track: Track, ping: MapPing): MapMarker {
-            const id = getMarkerId(track, ping)
             const isLatest = ping === track.latestPing
-            const isSelected = id === selectedMarkerId
+            const isSelected = ping === selection?.ping
             const kind = isLatest ? 'hiker' : 'waypoint'
+            const color = track === routeTrack ? accent : getAvatarColor(track.hiker.trailName)
             return {
-                id,
+                id: getMarkerId(track, ping),
                 coordinate: toCoordinate(ping),
                 accessibilityLabel: t('pinLabel', describePing(track, ping)),
                 isClusterable: isLatest && !isSelected,
@@ -46,29 +42,25 @@ export function useMapOverlays(
                     isLatest ? (
                         <HikerPin hiker={track.hiker} isSelected={isSelected} onPhotoLoad={requestRedraw} />
                     ) : (
-                        <WaypointPin color={getTrackColor(track)} isSelected={isSelected} />
+                        <WaypointPin color={color} isSelected={isSelected} />
                     ),
             }
         }
 
         return {
             markers: tracks.flatMap((track) => {
-                const earlierPings = track.earlierPings.filter(
-                    (ping) => waypoints.has(ping) || ping.id === selectedMarkerId
-                )
+                const earlierPings = track.earlierPings.filter((ping) => waypoints.has(ping))
                 return [track.latestPing, ...earlierPings].map((ping) => createMarker(track, ping))
             }),
-            routes: tracks.flatMap((track) =>
-                splitIntoRoutes(track).map((coordinates, index) => ({
-                    id: `${track.hiker.userId}-${index}`,
-                    color: getTrackColor(track),
-                    coordinates,
-                }))
-            ),
+            routes: (routeTrack ? splitIntoRoutes(routeTrack) : []).map((coordinates, index) => ({
+                id: `route-${index}`,
+                color: accent,
+                coordinates,
+            })),
             getClusterAppearance: (count) => ({
                 accessibilityLabel: t('hikerCount', { count }),
                 renderContent: () => <ClusterPin hikerCount={count} />,
             }),
         }
-    }, [tracks, visibleRegion, selectedMarkerId, describePing, colors, scheme, t])
+    }, [tracks, visibleRegion, selectedMarkerId, describePing, accent, t])
 }

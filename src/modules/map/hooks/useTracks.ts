@@ -1,3 +1,4 @@
+import { isSameDay } from 'date-fns'
 import { useIsFocused } from 'expo-router'
 import { useMemo } from 'react'
 import { type ApiClient, unwrapResponse } from '@/data/api/client'
@@ -24,6 +25,11 @@ function fetchPings(api: ApiClient, { group, time }: MapFilters, signal: AbortSi
     return unwrapResponse(api.GET('/pings', { params: { query: { group, since } }, signal }))
 }
 
+/** The distances of a response from an earlier day are not today's. */
+function removeTodayMiles({ pings, hikers }: PingList): PingList {
+    return { pings, hikers: hikers.map((hiker) => ({ ...hiker, todayMiles: null })) }
+}
+
 /**
  * Only the response for the widest filters is kept, and every filter can be derived from it offline. No other cache
  * can therefore outlive a hiker's permission. A narrower filter has its own request, whose history is less thinned.
@@ -44,11 +50,14 @@ export function useTracks(filters: MapFilters = WIDEST_FILTERS): TracksQuery {
     })
 
     const { data: pingList, dataUpdatedAt, error, isPaused } = narrowQuery.isSuccess ? narrowQuery : widestQuery
+    const tracks = useMemo(() => {
+        if (!pingList) return undefined
+        const currentList = isSameDay(dataUpdatedAt, nowMs) ? pingList : removeTodayMiles(pingList)
+        return buildTracks(currentList, filters, userId, nowMs)
+    }, [pingList, dataUpdatedAt, filters, userId, nowMs])
+
     return {
-        data: useMemo(
-            () => pingList && buildTracks(pingList, filters, userId, nowMs),
-            [pingList, filters, userId, nowMs]
-        ),
+        data: tracks,
         dataUpdatedAt,
         error,
         isPaused,
