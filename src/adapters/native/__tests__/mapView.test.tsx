@@ -1,10 +1,10 @@
+import '@/test/mockGoogleMaps'
 import Constants from 'expo-constants'
 import { Platform } from 'react-native'
 import { GoogleMapView } from '../googleMap/GoogleMapView'
 import { getMapView } from '../mapView'
 
 jest.mock('expo-constants', () => ({ expoConfig: {} }))
-jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}))
 
 it('returns the Google map when this platform has a key', () => {
     Constants.expoConfig.extra = { hasGoogleMapsKey: { [Platform.OS]: true } }

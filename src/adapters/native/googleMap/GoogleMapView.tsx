@@ -54,6 +54,7 @@ export function GoogleMapView(props: MapViewProps) {
                         coordinates={route.coordinates}
                         strokeColor={route.color}
                         strokeWidth={2.5}
+                        lineCap="round"
                         lineDashPattern={ROUTE_DASH_PATTERN}
                     />
                 ))}
