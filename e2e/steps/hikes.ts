@@ -41,3 +41,9 @@ export async function selectTrail(page: Page, query: string, optionName = query)
     await page.getByRole('searchbox').fill(query)
     await page.getByRole('dialog').getByRole('radio', { name: optionName }).click()
 }
+
+/** Sets the date row named `label`, in any editor. */
+export async function selectDate(page: Page, label: string, date: string) {
+    await page.getByRole('button', { name: new RegExp(`^${label}`) }).click()
+    await page.getByTestId('date-picker').fill(date)
+}

@@ -17,7 +17,6 @@ export interface HikeProgress {
     statistics: HikeStatistics
     /** The date of day 1. */
     firstDate: CalendarDate | null
-    isTodayLogged: boolean
     isYesterdayLogged: boolean
 }
 
@@ -51,7 +50,6 @@ export async function getHikeProgress(reader: Reader, hike: Hike, today: Calenda
         hike,
         statistics: calculateHikeStatistics(hike, dayLogs, today),
         firstDate: getFirstDate(hike.startDate, dayLogs[0]?.date),
-        isTodayLogged: dayLogs.some(({ date }) => date === today),
         isYesterdayLogged: dayLogs.some(({ date }) => date === yesterday),
     }
 }

@@ -57,13 +57,13 @@ describe('findHikeDetail', () => {
         expect(await findHikeDetail(database, hike.id, '2026-05-20')).toBeNull()
     })
 
-    it('reports which of today and yesterday have a log', async () => {
+    it('reports that yesterday has a log', async () => {
         const hike = await createHike(database)
         await createDayLog(database, hike.id, { date: '2026-05-19' })
 
         const detail = await findHikeDetail(database, hike.id, '2026-05-20')
 
-        expect(detail).toMatchObject({ isTodayLogged: false, isYesterdayLogged: true })
+        expect(detail).toMatchObject({ isYesterdayLogged: true })
     })
 
     it('includes the sections', async () => {

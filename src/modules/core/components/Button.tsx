@@ -16,7 +16,6 @@ const variants = {
     plainDanger: { foreground: 'danger', background: null },
     hero: { foreground: 'hero', background: 'heroAction' },
     plainHero: { foreground: 'onHero', background: null },
-    heroSecondary: { foreground: 'onHero', background: 'hero' },
 } as const satisfies Record<string, { foreground: ColorName; background: ColorName | null }>
 
 export type ButtonProps = {

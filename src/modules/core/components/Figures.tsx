@@ -21,7 +21,7 @@ export function HeadlineFigure({ value, label, isOnHero }: Figure & { isOnHero?:
 /** Small figures, each above its label, spread over one line that wraps. */
 export function FigureRow({ figures, isOnHero }: { figures: readonly Figure[]; isOnHero?: boolean }) {
     return (
-        <View style={styles.row}>
+        <View style={[styles.row, figures.length < 3 && styles.shortRow]}>
             {figures.map(({ value, label }) => (
                 <View key={label} accessible role="group" aria-label={`${value} ${label}`}>
                     <Text variant="headline" color={isOnHero ? 'onHero' : 'text'} isTabular>
@@ -39,4 +39,5 @@ export function FigureRow({ figures, isOnHero }: { figures: readonly Figure[]; i
 const styles = StyleSheet.create({
     headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 10 },
     row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.sm },
+    shortRow: { justifyContent: 'flex-start', columnGap: spacing.xxxl },
 })

@@ -4,11 +4,11 @@ import { useTheme } from '../theme/ThemeProvider'
 import { Ridges } from './Ridges'
 
 /** The pine green card of a screen. Its text uses the `onHero` and `onHeroSecondary` colors. */
-export function Hero({ style, children, ...props }: ViewProps) {
+export function Hero({ ridgeHeight, style, children, ...props }: ViewProps & { ridgeHeight?: number }) {
     const { colors } = useTheme()
     return (
         <View style={[styles.hero, { backgroundColor: colors.hero }, style]} {...props}>
-            <Ridges />
+            <Ridges height={ridgeHeight} />
             {children}
         </View>
     )

@@ -109,7 +109,7 @@ const styles = StyleSheet.create({
         paddingVertical: 10,
     },
     labels: { flex: 1 },
-    value: { maxWidth: '60%', textAlign: 'right' },
+    value: { maxWidth: '68%', textAlign: 'right' },
     chevron: { marginHorizontal: -spacing.xs },
     action: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm, paddingVertical: spacing.xxs },
 })

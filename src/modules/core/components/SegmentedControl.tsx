@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { radii, shadows, sizes, spacing } from '@/constants/layout'
 import { playHaptic } from '../haptics'
+import { useIsLargeText } from '../hooks/useIsLargeText'
 import { useTheme } from '../theme/ThemeProvider'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
@@ -16,6 +17,7 @@ type Props<Value> = {
 
 export function SegmentedControl<Value extends string>({ label, options, value, onChange, isFloating }: Props<Value>) {
     const { colors } = useTheme()
+    const hasEqualWidths = !useIsLargeText() && options.length <= 3
     const trackStyle = isFloating
         ? { backgroundColor: colors.surface, boxShadow: shadows.floating }
         : { backgroundColor: colors.fill }
@@ -38,7 +40,7 @@ export function SegmentedControl<Value extends string>({ label, options, value, 
                             playHaptic('selection')
                             onChange(option.value)
                         }}
-                        style={styles.target}
+                        style={[styles.target, hasEqualWidths && styles.equalWidth]}
                     >
                         <View style={[styles.segment, isSelected && selectionStyle]}>
                             <Text variant="label" color={isSelected ? selectedColor : 'textSecondary'} align="center">
@@ -55,5 +57,6 @@ export function SegmentedControl<Value extends string>({ label, options, value, 
 const styles = StyleSheet.create({
     track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radii.md, paddingHorizontal: spacing.xs },
     target: { flexGrow: 1, minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
+    equalWidth: { flexBasis: 0 },
     segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xs, borderRadius: radii.sm },
 })

@@ -29,6 +29,11 @@ export function formatMonth(date: string): string {
     return format(parseISO(date), 'MMM yyyy')
 }
 
+/** "Apr 21" in the year of `today`, otherwise "Apr 2026". */
+export function formatShortDate(date: string, today: string): string {
+    return isSameYear(parseISO(date), parseISO(today)) ? formatDate(date, today) : formatMonth(date)
+}
+
 /** "9:12 AM" for today, otherwise "Apr 20, 9:12 AM". */
 export function formatTimestamp(timestamp: string | number, now = new Date()): string {
     const value = new Date(timestamp)

@@ -3,7 +3,7 @@ import type { HikeStatus } from '@/domain/records'
 import { countHikeDays, type ResumeHike } from '@/domain/timeline'
 import type { IconName } from '../components/Icon'
 import { Row } from '../components/Row'
-import { formatDate, formatMonth } from '../formatting/dates'
+import { formatMonth, formatShortDate } from '../formatting/dates'
 import { joinDetails } from '../formatting/joinDetails'
 import { useDistanceFormat } from '../hooks/useDistanceFormat'
 
@@ -30,7 +30,7 @@ export function HikeRow({ hike, today, onPress }: Props) {
         const plannedDistance = plannedMiles ? `${formatWholeValue(plannedMiles)} ${unit}` : null
         return joinDetails(
             status === 'active' && t('hike.onTrail'),
-            startDate && startDate >= today && t('hike.starts', { date: formatDate(startDate, today) }),
+            status === 'planned' && startDate && formatShortDate(startDate, today),
             plannedDistance && t('hike.planned', { distance: plannedDistance })
         )
     }

@@ -3,7 +3,7 @@ import { MILEAGE_THRESHOLDS } from '@/domain/milestones'
 import { countHikeDays, type ResumeHike, type TimelineEvent } from '@/domain/timeline'
 import type { IconName } from '../components/Icon'
 import { Row } from '../components/Row'
-import { formatDate, formatMonth } from '../formatting/dates'
+import { formatShortDate } from '../formatting/dates'
 import { useDistanceFormat } from '../hooks/useDistanceFormat'
 
 type Props = { event: TimelineEvent; today: string; onPress?: () => void }
@@ -38,13 +38,5 @@ export function TimelineRow({ event, today, onPress }: Props) {
         return { icon: 'hiking', title: t('resume.started', { name }), subtitle }
     }
 
-    const isThisYear = date.slice(0, 4) === today.slice(0, 4)
-    return (
-        <Row
-            {...describeEvent()}
-            numberOfLines={2}
-            value={isThisYear ? formatDate(date, today) : formatMonth(date)}
-            onPress={onPress}
-        />
-    )
+    return <Row {...describeEvent()} numberOfLines={2} value={formatShortDate(date, today)} onPress={onPress} />
 }

@@ -24,7 +24,7 @@ export function FirstHikePrompt() {
     }
     return (
         <View style={styles.container}>
-            <Hero style={styles.hero}>
+            <Hero ridgeHeight={240} style={styles.hero}>
                 <View style={styles.message}>
                     <View style={styles.blazes}>
                         <View style={[styles.blaze, styles.upperBlaze, { backgroundColor: colors.heroAction }]} />

@@ -15,7 +15,7 @@ function isBeforeNoon(now: Date): boolean {
 
 export function LogButtons({ progress, today, isOnHero }: Props) {
     const { t } = useTranslation('hikes')
-    const { hike, firstDate, isTodayLogged, isYesterdayLogged } = progress
+    const { hike, firstDate, isYesterdayLogged } = progress
     const isMorning = useClockValue(isBeforeNoon)
     const yesterday = addDays(today, -1)
     const hadStartedYesterday = firstDate === null ? hike.status === 'active' : firstDate <= yesterday
@@ -24,14 +24,14 @@ export function LogButtons({ progress, today, isOnHero }: Props) {
         <View style={styles.buttons}>
             <Button
                 variant={isOnHero ? 'hero' : 'primary'}
-                icon={isTodayLogged ? 'check' : 'pencil-outline'}
+                icon="pencil-outline"
                 label={t('log.today')}
                 onPress={() => openDayEditor({ hikeId: hike.id, date: today })}
                 style={styles.button}
             />
             {isMorning && hadStartedYesterday && !isYesterdayLogged && (
                 <Button
-                    variant={isOnHero ? 'heroSecondary' : 'neutral'}
+                    variant={isOnHero ? 'plainHero' : 'neutral'}
                     label={t('log.yesterday')}
                     onPress={() => openDayEditor({ hikeId: hike.id, date: yesterday })}
                     style={styles.button}
