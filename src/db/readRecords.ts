@@ -5,11 +5,11 @@ import { ENTITY_DEFINITIONS } from './entities'
 import { RecordNotFoundError } from './errors'
 import { JSON_ARRAY_VALUES, type Row } from './sql'
 
-/** Converts the integer columns of a row to the record's booleans. Other selected columns are kept. */
-export function toRecord<E extends Entity, Extra = unknown>(entity: E, row: object): EntityRecord<E> & Extra {
-    const record: Row = { ...row }
+/** Converts the integer columns of a row to the record's booleans. */
+function toRecord<E extends Entity>(entity: E, row: Row): EntityRecord<E> {
+    const record = { ...row }
     for (const field of ENTITY_DEFINITIONS[entity].booleanFields ?? []) record[field] = record[field] === 1
-    return record as EntityRecord<E> & Extra
+    return record as EntityRecord<E>
 }
 
 /** `clauses` is the SQL that follows the table name. Deleted records are included unless it excludes them. */

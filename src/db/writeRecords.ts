@@ -22,7 +22,7 @@ export interface RecordWrite<E extends Entity> {
 }
 
 /** Validates `values`, and returns only the fields that are pushed. Throws a `ZodError` for invalid values. */
-export function parsePayload(entity: Entity, values: unknown): Row {
+function parsePayload(entity: Entity, values: unknown): Row {
     return PAYLOAD_SCHEMAS[entity].parse(values)
 }
 

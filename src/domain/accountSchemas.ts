@@ -1,12 +1,12 @@
 import { z } from 'zod'
 import { countCharacters, createIssue, createTrimmedTextSchema } from './validation'
 
-export const MIN_TRAIL_NAME_LENGTH = 2
-export const MAX_TRAIL_NAME_LENGTH = 30
+const MIN_TRAIL_NAME_LENGTH = 2
+const MAX_TRAIL_NAME_LENGTH = 30
 export const MIN_PASSWORD_LENGTH = 8
-export const MAX_PASSWORD_LENGTH = 256
+const MAX_PASSWORD_LENGTH = 256
 
-export const emailSchema = z
+const emailSchema = z
     .string()
     .trim()
     .min(1, { ...createIssue('required'), abort: true })

@@ -49,13 +49,16 @@ export async function getUnsyncedSummary(reader: Reader): Promise<UnsyncedSummar
 /** Returns one item per record: failed ones first, then text in sending order, then photo files. */
 export async function listUnsyncedItems(reader: Reader, limit: number): Promise<UnsyncedItem[]> {
     const rows = await reader.getAll<Omit<UnsyncedItem, 'isFailed' | 'rejection'> & FailureColumns>(
-        `WITH items AS (
-            SELECT entity, recordId, op, MAX(id) AS position, TOTAL(state = 'failed') > 0 AS isFailed, rejection,
+        `WITH listed AS (
+            SELECT MAX(id) AS position, TOTAL(state = 'failed') > 0 AS isFailed FROM outbox WHERE ${IS_LISTED_ITEM}
+            GROUP BY recordId, entity ORDER BY isFailed DESC, position LIMIT ?
+         ), items AS (
+            SELECT entity, recordId, op, position, isFailed, rejection,
                 COALESCE(payload ->> 'name', payload ->> 'kind') AS name,
                 IIF(entity = 'hike', recordId, payload ->> 'hikeId') AS hikeId,
                 IIF(entity = 'dayLog', recordId, payload ->> 'dayLogId') AS dayLogId,
                 IIF(entity = 'trailGhost', recordId, payload ->> 'ghostId') AS ghostId
-            FROM outbox WHERE ${IS_LISTED_ITEM} GROUP BY recordId, entity
+            FROM listed JOIN outbox ON outbox.id = position
             UNION ALL
             SELECT 'photoFile', id, 'upsert', NULL, uploadState = 'failed', uploadRejection, NULL, NULL, dayLogId, ghostId
             FROM photos WHERE ${IS_PHOTO_UNSYNCED}
@@ -64,7 +67,7 @@ export async function listUnsyncedItems(reader: Reader, limit: number): Promise<
             COALESCE(items.hikeId, dayLogs.hikeId) AS hikeId, dayLogId, ghostId, date
          FROM items LEFT JOIN dayLogs ON dayLogs.id = dayLogId
          ORDER BY isFailed DESC, position NULLS LAST, date LIMIT ?`,
-        [limit]
+        [limit, limit]
     )
     return rows.map((row) => ({
         ...row,

@@ -2,9 +2,9 @@ import { gunzipSync, strFromU8 } from 'fflate'
 import { TEST_USER_ID } from '../testDatabase'
 import { type PushItem, RecordStore } from './recordStore'
 
-export const TEST_TOKEN = 'test-token'
+const TEST_TOKEN = 'test-token'
 export const TEST_CREDENTIALS = { email: 'juniper@example.com', password: 'granite-switchback' }
-export const SLOW_RESPONSE_MS = 120_000
+const SLOW_RESPONSE_MS = 120_000
 const CREATED_AT = '1970-01-01T00:00:00.000Z'
 const PUBLIC_ROUTES = ['POST /auth/signup', 'POST /auth/signin', 'POST /auth/password-reset']
 
