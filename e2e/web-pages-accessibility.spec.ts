@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright'
+import { AxeBuilder } from '@axe-core/playwright'
 import { format } from 'date-fns'
 import { APPALACHIAN_ROUTE, createPasswordResetUrl, createSharedHike } from './steps/webPages'
 import { getDateDaysAgo } from './support/records'
