@@ -33,7 +33,6 @@ const config: ExpoConfig = {
         'expo-router',
         'expo-background-task',
         'expo-font',
-        'expo-localization',
         'expo-sqlite',
         '@react-native-community/datetimepicker',
         ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 120, backgroundColor: BRAND_COLOR }],

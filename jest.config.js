@@ -17,8 +17,6 @@ function createProject(platform) {
         displayName: platform,
         roots: ['<rootDir>/src'],
         testMatch: ['**/__tests__/**/*.test.tsx'],
-        // expo-font imports expo-asset, which npm installs below expo. Metro looks there too.
-        modulePaths: ['<rootDir>/node_modules/expo/node_modules'],
         setupFilesAfterEnv: ['<rootDir>/src/test/jestSetup.ts'],
         // Node's Request and Response read their bodies through these.
         fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },

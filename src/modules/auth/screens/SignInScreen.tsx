@@ -12,6 +12,7 @@ import { Notice } from '@/modules/core/components/Notice'
 import { describeError } from '@/modules/core/formatting/describeError'
 import { useAccountManager, useAccountState } from '@/modules/core/session/useAccountManager'
 import { useIsOnline } from '@/modules/core/session/useIsOnline'
+import { AuthBanner } from '../components/AuthBanner'
 import { ConnectNotice } from '../components/ConnectNotice'
 import { emailInputProps } from '../components/emailInputProps'
 
@@ -49,7 +50,11 @@ export function SignInScreen() {
                 disabled: !isOnline,
             }}
         >
-            {reason && reason !== 'signedOut' && <Notice message={t(`signIn.${reason}`)} />}
+            {reason && reason !== 'signedOut' ? (
+                <Notice message={t(`signIn.${reason}`)} />
+            ) : (
+                <AuthBanner headline={t('signIn.headline')} />
+            )}
             {!isOnline && <ConnectNotice />}
             <FormTextField
                 {...emailInputProps}

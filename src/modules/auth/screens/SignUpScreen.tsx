@@ -12,6 +12,7 @@ import { Notice } from '@/modules/core/components/Notice'
 import { describeError } from '@/modules/core/formatting/describeError'
 import { useAccountManager } from '@/modules/core/session/useAccountManager'
 import { useIsOnline } from '@/modules/core/session/useIsOnline'
+import { AuthBanner } from '../components/AuthBanner'
 import { ConnectNotice } from '../components/ConnectNotice'
 import { emailInputProps } from '../components/emailInputProps'
 
@@ -51,7 +52,7 @@ export function SignUpScreen() {
                 disabled: !isOnline,
             }}
         >
-            {!isOnline && <ConnectNotice />}
+            {isOnline ? <AuthBanner headline={t('signUp.headline')} /> : <ConnectNotice />}
             <FormTextField
                 control={control}
                 name="trailName"

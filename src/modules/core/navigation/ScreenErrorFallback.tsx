@@ -1,4 +1,7 @@
+import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
+import { ActionBar } from '../components/ActionBar'
+import { Button } from '../components/Button'
 import { EmptyState } from '../components/EmptyState'
 import { Screen } from '../components/Screen'
 
@@ -14,6 +17,11 @@ export function ScreenErrorFallback({ retry }: { retry: () => unknown }) {
                 message={t('screenError.message')}
                 action={{ label: t('common:actions.retry'), icon: 'refresh', onPress: retry }}
             />
+            {router.canGoBack() && (
+                <ActionBar>
+                    <Button variant="plain" label={t('screenError.goBack')} onPress={router.back} />
+                </ActionBar>
+            )}
         </Screen>
     )
 }

@@ -18,6 +18,8 @@ export function SessionGate({ children }: PropsWithChildren) {
     useEffect(() => {
         connectQueryManagers(adapters)
         void accountManager.restore()
+        // iOS can launch the app in the background before the first unlock, when the keychain is unreadable.
+        return adapters.appState.subscribe((isForeground) => isForeground && void accountManager.restore())
     }, [adapters, accountManager])
 
     useEffect(() => {

@@ -22,11 +22,17 @@ export function createQueryClient(): QueryClient {
 export function connectQueryManagers({ appState, connectivity }: Pick<Adapters, 'appState' | 'connectivity'>): void {
     focusManager.setEventListener((setFocused) => appState.subscribe(setFocused))
     onlineManager.setEventListener((setOnline) => {
-        let hasReceivedEvent = false
-        connectivity.isConnected().then((isConnected) => hasReceivedEvent || setOnline(isConnected), console.warn)
-        return connectivity.subscribe((isConnected) => {
-            hasReceivedEvent = true
-            setOnline(isConnected)
-        })
+        function readConnectivity(): void {
+            connectivity.isConnected().then(setOnline, console.warn)
+        }
+
+        readConnectivity()
+        // A suspended app receives no network events.
+        const unsubscribeFromAppState = appState.subscribe(readConnectivity)
+        const unsubscribeFromConnectivity = connectivity.subscribe(setOnline)
+        return () => {
+            unsubscribeFromAppState()
+            unsubscribeFromConnectivity()
+        }
     })
 }

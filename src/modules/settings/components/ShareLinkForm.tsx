@@ -60,9 +60,9 @@ export function ShareLinkForm({ link }: { link?: ShareLink }) {
 
     const summary = [
         t('shareLinkEditor.summary'),
-        t(sharingEnabled ? 'shareLinkEditor.summaryWithLocation' : 'shareLinkEditor.summaryWithoutLocation'),
         t(journal.value ? 'shareLinkEditor.summaryWithJournal' : 'shareLinkEditor.summaryWithoutJournal'),
-    ].join(' ')
+        t(sharingEnabled ? 'shareLinkEditor.summaryWithLocation' : 'shareLinkEditor.summaryWithoutLocation'),
+    ].join('\n\n')
 
     return (
         <FormScreen

@@ -17,10 +17,14 @@ export function DeletedRecordRow({ record: { entity, id, name, date, miles, expi
     const { t } = useTranslation('sync')
     const { formatDistance } = useDistanceFormat()
     const title = date ? formatWeekdayDate(date, today) : name
-    const kind = miles === null ? t(`items.${entity}`) : joinDetails(formatDistance(miles), name)
     const remainingDayCount = expiresAt
         ? differenceInCalendarDays(parseISO(expiresAt), parseISO(today))
         : RESTORE_PERIOD_DAYS
+    const remainingTime = t('recentlyDeleted.daysLeft', { count: remainingDayCount })
+    const subtitle =
+        miles === null
+            ? joinDetails(t(`items.${entity}`), remainingTime)
+            : `${name}\n${joinDetails(formatDistance(miles), remainingTime)}`
     const restoration = useLocalMutation((database) => restoreRecord(database, entity, id), {
         onError: useErrorDialog(),
         onSuccess() {
@@ -33,7 +37,7 @@ export function DeletedRecordRow({ record: { entity, id, name, date, miles, expi
         <Row
             icon={ENTITY_ICONS[entity]}
             title={title}
-            subtitle={`${kind}\n${t('recentlyDeleted.daysLeft', { count: remainingDayCount })}`}
+            subtitle={subtitle}
             action={
                 <Button
                     variant="plain"

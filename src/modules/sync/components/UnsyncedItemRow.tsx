@@ -15,7 +15,7 @@ import { describeFailure, describeUnsyncedItem, ENTITY_ICONS, getEditorHref } fr
 export function UnsyncedItemRow({ item, today }: { item: UnsyncedItem; today: string }) {
     const { title, subtitle } = describeUnsyncedItem(item, today)
     const leading =
-        item.entity === 'photoFile' && !item.isFailed ? (
+        item.entity === 'photoFile' && item.rejection?.code !== 'file_missing' ? (
             <PhotoImage photo={{ id: item.recordId }} style={styles.thumbnail} />
         ) : (
             <IconTile name={ENTITY_ICONS[item.entity]} tone={item.isFailed ? 'pending' : 'accent'} />
