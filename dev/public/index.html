@@ -22,6 +22,9 @@
             textarea {
                 outline: none;
             }
+            textarea {
+                field-sizing: content;
+            }
             div:has(+ input[role="switch"]) {
                 background-image: linear-gradient(#fff, #fff);
             }

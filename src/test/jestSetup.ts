@@ -1,8 +1,10 @@
 import 'react-native-gesture-handler/jestSetup'
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'))
-jest.mock('react-native-reanimated', () => ({
-    ...require('react-native-reanimated/mock'),
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'))
+// expo-router's testing library installs this mock too, so the hook that it lacks is added at the source.
+jest.mock('react-native-reanimated/mock', () => ({
+    ...jest.requireActual('react-native-reanimated/mock'),
     useReducedMotion: () => true,
 }))
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'))

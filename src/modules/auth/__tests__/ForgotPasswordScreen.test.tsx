@@ -15,7 +15,7 @@ it('does not claim to have sent a link when the request fails', async () => {
     server.mode = 'down'
     await user.press(await screen.findByRole('button', { name: 'Send reset link' }))
     await screen.findByText(/Can’t reach Blazebook/)
-    expect(screen.queryByText('Check your email')).toBeNull()
+    expect(screen.queryByText('Check your email')).not.toBeOnTheScreen()
 })
 
 it('asks for a connection while offline', async () => {

@@ -31,7 +31,7 @@ it('shows "Connect to sign in" until the connection returns', async () => {
     const { adapters } = await renderSignedOutApp({ path: '/sign-in', isOnline: false })
     await screen.findByText('Connect to sign in')
     await act(async () => adapters.connectivity.setConnected(true))
-    expect(screen.queryByText('Connect to sign in')).toBeNull()
+    expect(screen.queryByText('Connect to sign in')).not.toBeOnTheScreen()
 })
 
 it('reveals the password on request', async () => {

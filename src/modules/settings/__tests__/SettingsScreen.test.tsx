@@ -50,7 +50,7 @@ describe('profile visibility', () => {
         const { adapters } = await renderApp({ path, seed: makeProfilePublic, isOnline: false })
         await screen.findByText(/takes effect for others at the next sync/)
         await act(async () => adapters.connectivity.setConnected(true))
-        await waitFor(() => expect(screen.queryByText(/takes effect for others/)).toBeNull())
+        await waitFor(() => expect(screen.queryByText(/takes effect for others/)).not.toBeOnTheScreen())
     })
 })
 
@@ -87,7 +87,7 @@ describe('See what others see', () => {
         const { user } = await renderApp({ path, server: createServerWithLinks() })
         await user.press(await screen.findByText('See what others see'))
         await screen.findByText('You have no active share links.')
-        expect(screen.queryByRole('link')).toBeNull()
+        expect(screen.queryByRole('link')).not.toBeOnTheScreen()
     })
 })
 

@@ -37,7 +37,7 @@ describe('list', () => {
     it('does not offer to copy an expired link', async () => {
         await renderLinks(buildShareLink({ expiresOn: '2026-05-01', isExpired: true }))
         await screen.findByText('Ended May 1')
-        expect(screen.queryByText('Copy')).toBeNull()
+        expect(screen.queryByText('Copy')).not.toBeOnTheScreen()
     })
 
     it('copies the address', async () => {

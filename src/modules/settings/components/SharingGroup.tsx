@@ -1,7 +1,6 @@
 import { router } from 'expo-router'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { hasOutboxItem } from '@/db/outbox/items'
 import { updatePrivacy } from '@/db/repositories/profile'
 import { useConfirm } from '@/modules/core/components/ConfirmProvider'
 import { Group } from '@/modules/core/components/Group'
@@ -9,8 +8,8 @@ import { Row } from '@/modules/core/components/Row'
 import { Sheet } from '@/modules/core/components/Sheet'
 import { SwitchRow } from '@/modules/core/components/SwitchRow'
 import { useErrorDialog } from '@/modules/core/hooks/useErrorDialog'
+import { useIsPrivacyUnsynced } from '@/modules/core/hooks/useIsPrivacyUnsynced'
 import { useLocalMutation } from '@/modules/core/session/useLocalMutation'
-import { useLocalQuery } from '@/modules/core/session/useLocalQuery'
 import { usePrivacy } from '@/modules/core/session/usePrivacy'
 import { ViewerPages } from './ViewerPages'
 
@@ -20,9 +19,7 @@ export function SharingGroup() {
     const isPublic = usePrivacy().profileVisibility === 'public'
     const [isPreviewOpen, setIsPreviewOpen] = useState(false)
     const privacyMutation = useLocalMutation(updatePrivacy, { onError: useErrorDialog() })
-    const { data: isChangePending } = useLocalQuery(['isPrivacyPending'], (database) =>
-        hasOutboxItem(database, 'privacy', database.userId)
-    )
+    const isChangePending = useIsPrivacyUnsynced()
 
     async function changeVisibility(shouldBePublic: boolean) {
         const isConfirmed =

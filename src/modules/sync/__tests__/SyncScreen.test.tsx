@@ -94,7 +94,7 @@ it('sends a rejected item again on Retry', async () => {
     const { user } = await renderWithRejectedHike()
     await user.press(screen.getByLabelText('Retry AT 2026'))
     await screen.findByText('Everything is backed up')
-    await waitFor(() => expect(screen.queryByText('AT 2026')).toBeNull())
+    await waitFor(() => expect(screen.queryByText('AT 2026')).not.toBeOnTheScreen())
 })
 
 it('sends synced records again on repair', async () => {
