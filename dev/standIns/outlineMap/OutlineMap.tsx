@@ -30,8 +30,7 @@ function groupMarkers(markers: MapMarker[], projection: GeoProjection): MarkerGr
     return groups
 }
 
-function ProjectedMap({ size, ...props }: MapViewProps & { size: Size }) {
-    const { cameraRegion, insets, palette } = props
+function ProjectedMap({ size, cameraRegion, insets, palette, ...props }: MapViewProps & { size: Size }) {
     const projection = useMemo(() => createProjection(cameraRegion, size, insets), [cameraRegion, size, insets])
     const outlines = useMemo(() => projectOutlines(projection), [projection])
 

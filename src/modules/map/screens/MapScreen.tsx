@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useNavigation } from 'expo-router'
+import { useFocusEffect, useLocalSearchParams, useNavigation } from 'expo-router'
 import type { BottomTabNavigationProp } from 'expo-router/js-tabs'
 import { useCallback, useEffect, useState } from 'react'
 import { useAdapters } from '@/modules/core/session/useAdapters'
@@ -36,13 +36,15 @@ export function MapScreen() {
     // A tab stays mounted, so opening the map again must reset the time filter.
     useEffect(() => navigation.addListener('tabPress', () => setTime('all')), [navigation, setTime])
 
-    useEffect(() => {
-        if (!linkedHikerId) return
-        clearFilters()
-        focusHiker(linkedHikerId)
-        // Consumes the parameter, so that a second link to the same hiker has an effect.
-        navigation.setParams({ userId: undefined })
-    }, [linkedHikerId, clearFilters, focusHiker, navigation])
+    useFocusEffect(
+        useCallback(() => {
+            if (!linkedHikerId) return
+            clearFilters()
+            focusHiker(linkedHikerId)
+            // Consumes the parameter, so that a second link to the same hiker has an effect.
+            navigation.setParams({ userId: undefined })
+        }, [linkedHikerId, clearFilters, focusHiker, navigation])
+    )
 
     const filterBar = (
         <MapFilterBar
