@@ -10,7 +10,7 @@ import { MILEAGE_THRESHOLDS } from '@/domain/milestones'
 import { type Entity, PAYLOAD_SCHEMAS } from '@/domain/records'
 import type { History } from './userActions'
 
-/** Holds after every step: no server row has replaced a row that has an outbox item. */
+/** Holds at all times: no server row has replaced a row that has an outbox item. */
 export async function checkPendingRows({ database }: Account): Promise<void> {
     const pairs = await database.transact(async (transaction) => {
         const clauses = 'WHERE id IN (SELECT MAX(id) FROM outbox GROUP BY recordId, entity)'

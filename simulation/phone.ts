@@ -52,6 +52,8 @@ class AppProcess {
 export class Phone {
     readonly environment: TestEnvironment
     isSyncing = false
+    /** A request stays in transit when the app that sent it is killed. */
+    requestsInTransit: Promise<unknown> = Promise.resolve()
     private appProcess: AppProcess
 
     constructor(
@@ -62,15 +64,15 @@ export class Phone {
     ) {
         const sendRequest: typeof fetch = async (input, init) => {
             const { appProcess } = this
-            const response = await appProcess.runStep(() => network(this, new Request(input, init)))
+            const response = await appProcess.runStep(() => {
+                const transit = network(this, new Request(input, init))
+                this.requestsInTransit = Promise.allSettled([this.requestsInTransit, transit])
+                return transit
+            })
             return appProcess.runStep(async () => response)
         }
         this.environment = createTestEnvironment(sendRequest, apiUrl)
         this.appProcess = new AppProcess(this.environment)
-    }
-
-    get isKilled(): boolean {
-        return this.appProcess.isKilled
     }
 
     signUp(): Promise<void> {

@@ -60,10 +60,10 @@ export class Simulation {
     private readonly sendRequest = async (phone: Phone, request: Request): Promise<Response> => {
         const { pathname } = new URL(request.url)
         if (!this.areFaultsEnabled || pathname.startsWith('/auth/')) return forwardRequest(request)
+        await phone.run(invariants.checkPendingRows).catch((error) => this.hiddenErrors.push(error))
         const fault = this.random.pickWeighted(FAULT_WEIGHTS)
         await this.interleaveSteps()
         this.log(phone, `${request.method} ${pathname}: ${fault}`)
-        if (phone.isKilled) throw new TypeError('The app was killed')
         try {
             return await FAULTS[fault](request)
         } catch (error) {
@@ -124,6 +124,7 @@ export class Simulation {
             expect(account.sync.getStatus().lastFailure).not.toBe('unexpected')
             await invariants.checkPendingRows(account)
         })
+        await phone.requestsInTransit
         phone.isSyncing = false
     }
 
