@@ -2,7 +2,7 @@ import { addDays } from './calendarDate'
 import { MAX_DAILY_MILES, toHundredths } from './distance'
 import { type DailyMiles, getDayNumber } from './statistics'
 
-export const MAX_ESTIMATED_DAY_COUNT = 1000
+const MAX_ESTIMATED_DAY_COUNT = 1000
 
 export type PastHike = { startDate: string; endDate: string; totalMiles: number }
 

@@ -83,7 +83,7 @@ export function calculateHikeStatistics(
 }
 
 /** Returns one total per date, oldest first. */
-export function sumMilesByDate(dayLogs: readonly DailyMiles[]): DailyMiles[] {
+function sumMilesByDate(dayLogs: readonly DailyMiles[]): DailyMiles[] {
     const milesByDate = new Map<string, number>()
     for (const { date, miles } of dayLogs) milesByDate.set(date, sumMiles([milesByDate.get(date) ?? 0, miles]))
     return Array.from(milesByDate, ([date, miles]) => ({ date, miles })).sort((a, b) => (a.date < b.date ? -1 : 1))

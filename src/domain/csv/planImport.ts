@@ -3,6 +3,7 @@ import { toStoredOrder } from '../markers'
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH, MAX_TRAIL_MILES } from '../schemas'
 import { countCharacters } from '../validation'
 import { DISTANCE_FIELDS, detectColumnMapping, getHeaderUnit } from './columns'
+import { parseDateCell, resolveDates } from './dateCells'
 import { deriveDirections, deriveStartMarkers, sortRowsByDate } from './deriveMarkers'
 import { type AmbiguousDate, readRows } from './readRows'
 import type { CsvTable } from './readTable'
@@ -34,7 +35,7 @@ const EMPTY_PLAN: ImportPlan = {
 
 export function detectImportSettings(
     table: CsvTable,
-    defaults: { unit: DistanceUnit; firstYear: number }
+    { unit, startDate, today }: { unit: DistanceUnit; startDate: string | null; today: string }
 ): ImportSettings {
     const mapping = detectColumnMapping(
         table.headers,
@@ -43,7 +44,19 @@ export function detectImportSettings(
     const headerUnits = DISTANCE_FIELDS.flatMap(
         (field) => getHeaderUnit(table.headers[mapping[field] ?? -1] ?? '') ?? []
     )
-    return { mapping, unit: headerUnits[0] ?? defaults.unit, dateOrder: null, firstYear: defaults.firstYear }
+    const firstYear = startDate ? getYear(startDate) : guessFirstYear(table, mapping.date, today)
+    return { mapping, unit: headerUnits[0] ?? unit, dateOrder: null, firstYear }
+}
+
+function getYear(date: string): number {
+    return Number(date.slice(0, 4))
+}
+
+/** Returns the current year, or the one before if dates without a year would otherwise lie in the future. */
+function guessFirstYear(table: CsvTable, dateColumnIndex: number | undefined, today: string): number {
+    const dateParts = table.rows.map(({ cells }) => parseDateCell(cells[dateColumnIndex ?? -1] ?? ''))
+    const hasFutureDate = resolveDates(dateParts, null, getYear(today)).some((date) => date !== null && date > today)
+    return getYear(today) - (hasFutureDate ? 1 : 0)
 }
 
 /** Works out what importing `table` would add. Rows on one of the hike's `loggedDates` are skipped. */

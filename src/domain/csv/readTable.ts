@@ -3,7 +3,7 @@ import { countKnownHeaders, getHeaderUnit } from './columns'
 import { parseDateCell } from './dateCells'
 
 export const MAX_IMPORT_BYTES = 5 * 1024 * 1024
-export const MAX_IMPORT_ROW_COUNT = 10_000
+const MAX_IMPORT_ROW_COUNT = 10_000
 const MAX_COLUMN_COUNT = 100
 const HEADER_SEARCH_ROW_COUNT = 30
 const HEADER_SEARCH_LENGTH = 20_000

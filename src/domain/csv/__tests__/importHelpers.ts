@@ -9,6 +9,9 @@ export const readText = (text: string) => readCsvTable(new TextEncoder().encode(
 
 export function planText(text: string, overrides: Partial<ImportSettings> = {}, loggedDates: string[] = []) {
     const table = readText(text)
-    const settings = { ...detectImportSettings(table, { unit: 'mi', firstYear: 2026 }), ...overrides }
+    const settings = {
+        ...detectImportSettings(table, { unit: 'mi', startDate: null, today: '2026-05-20' }),
+        ...overrides,
+    }
     return planImport(table, settings, new Set(loggedDates))
 }

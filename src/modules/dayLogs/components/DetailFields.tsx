@@ -19,7 +19,6 @@ export function DetailFields({ form, source, autoFocusEndMarker }: Props) {
     const { t } = useTranslation('dayLogs')
     const today = useToday()
     const { date, unit, isDescending } = form.values
-    const { inputRefs } = form
     const log = { id: source.dayLogId, hikeId: source.original.hikeId, date }
     const otherMiles = useLocalQuery(['otherMilesOnDate', log], (database) => sumOtherMilesOnDate(database, log)).data
     const footer = [
@@ -30,7 +29,7 @@ export function DetailFields({ form, source, autoFocusEndMarker }: Props) {
     function getMarkerProps(field: 'startMarker' | 'endMarker') {
         return {
             label: t(`fields.${field}.${unit}`),
-            ref: inputRefs[field],
+            ref: form.registerInput(field),
             value: form.values[field],
             onChangeText: (text: string) => form.change({ [field]: text }),
             onBlur: () => form.trigger(field),
@@ -57,7 +56,7 @@ export function DetailFields({ form, source, autoFocusEndMarker }: Props) {
                 {...getMarkerProps('startMarker')}
                 returnKeyType="next"
                 submitBehavior="submit"
-                onSubmitEditing={() => inputRefs.endMarker.current?.focus()}
+                onSubmitEditing={() => form.focusInput('endMarker')}
             />
             <View>
                 <FieldRow
@@ -77,7 +76,7 @@ export function DetailFields({ form, source, autoFocusEndMarker }: Props) {
                 ) : null}
             </View>
             <FieldRow
-                ref={inputRefs.campName}
+                ref={form.registerInput('campName')}
                 label={t('fields.camp')}
                 value={form.values.campName}
                 onChangeText={(campName) => form.change({ campName })}

@@ -15,7 +15,6 @@ type Props = { form: DayLogForm; autoFocus: boolean }
 export function DistanceCard({ form, autoFocus }: Props) {
     const { t } = useTranslation('dayLogs')
     const { colors } = useTheme()
-    const inputRef = form.inputRefs.distance
     const { unit, distance } = form.values
     const { miles, markerMiles } = form.distances
     const markerText = formatDistanceInput(markerMiles, unit)
@@ -30,14 +29,14 @@ export function DistanceCard({ form, autoFocus }: Props) {
 
     return (
         <Card style={styles.card}>
-            <Pressable accessible={false} tabIndex={-1} onPress={() => inputRef.current?.focus()} style={styles.line}>
+            <Pressable accessible={false} tabIndex={-1} onPress={() => form.focusInput('distance')} style={styles.line}>
                 <View style={styles.field}>
                     {/* A TextInput does not size itself to its text, so an invisible copy sets the width. */}
                     <Text variant="display" aria-hidden numberOfLines={1} style={[styles.number, styles.sizer]}>
                         {text || placeholder}
                     </Text>
                     <Input
-                        ref={inputRef}
+                        ref={form.registerInput('distance')}
                         variant="display"
                         aria-label={t(`distance.label.${unit}`)}
                         value={text}

@@ -9,11 +9,10 @@ import type { DayLogForm } from '../hooks/useDayLogForm'
 export function NotesField({ form }: { form: DayLogForm }) {
     const { t } = useTranslation('dayLogs')
     const { notes } = form.values
-    const notesRef = form.inputRefs.notes
     const length = countCharacters(notes)
     return (
         <TextField
-            ref={notesRef}
+            ref={form.registerInput('notes')}
             label={t('fields.notes')}
             value={notes}
             onChangeText={(text) => form.change({ notes: text })}

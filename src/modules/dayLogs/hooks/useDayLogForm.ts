@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import { createRef, type RefObject, useState } from 'react'
+import { useRef, useState } from 'react'
 import { type UseFormReturn, useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import type { TextInput } from 'react-native'
@@ -12,12 +12,14 @@ import type { EditorSource } from '../loadEditorSource'
 
 const TEXT_FIELDS = ['distance', 'startMarker', 'endMarker', 'campName', 'notes'] as const
 
-type InputRefs = Record<(typeof TEXT_FIELDS)[number], RefObject<TextInput | null>>
+type TextField = (typeof TEXT_FIELDS)[number]
 type Field = keyof DayLogFormValues
 type Form = UseFormReturn<DayLogFormValues, unknown, Payload<'dayLog'>>
 
 export type DayLogForm = Pick<Form, 'trigger'> & {
-    inputRefs: InputRefs
+    /** Returns the `ref` of the field's input. */
+    registerInput: (field: TextField) => (input: TextInput | null) => void
+    focusInput: (field: TextField) => void
     /** Calls `onValid` with the record, or focuses the first invalid field, which scrolls it into view. */
     submit: (onValid: (values: Payload<'dayLog'>) => Promise<void>) => void
     values: DayLogFormValues
@@ -32,9 +34,7 @@ export function useDayLogForm({ original, saved, draft }: EditorSource): DayLogF
     const { t } = useTranslation('dayLogs')
     const [resolver] = useState(() => zodResolver(createDayLogFormSchema(original)))
     const form = useForm({ defaultValues: (draft ?? saved).values, resolver })
-    const [inputRefs] = useState(
-        () => Object.fromEntries(TEXT_FIELDS.map((field) => [field, createRef()])) as InputRefs
-    )
+    const inputsRef = useRef<Partial<Record<TextField, TextInput | null>>>({})
     const values = useWatch({ control: form.control }) as DayLogFormValues
     const { errors } = form.formState
     const { unit } = values
@@ -45,6 +45,16 @@ export function useDayLogForm({ original, saved, draft }: EditorSource): DayLogF
         // The markers and the distance depend on each other, so a change can resolve another field's error.
         const invalidFields = Object.keys(errors) as Field[]
         if (invalidFields.length > 0) void form.trigger(invalidFields)
+    }
+
+    function registerInput(field: TextField) {
+        return (input: TextInput | null) => {
+            inputsRef.current[field] = input
+        }
+    }
+
+    function focusInput(field: TextField): void {
+        inputsRef.current[field]?.focus()
     }
 
     function getError(field: Field): string | undefined {
@@ -58,17 +68,27 @@ export function useDayLogForm({ original, saved, draft }: EditorSource): DayLogF
     function setDateLimitError(loggedMiles: number): void {
         const message = t('errors.overDateLimit', { limit, logged: formatDistance(loggedMiles, unit) })
         form.setError('distance', { message })
-        inputRefs.distance.current?.focus()
+        focusInput('distance')
     }
 
     function submit(onValid: (values: Payload<'dayLog'>) => Promise<void>): void {
         void form.handleSubmit(onValid, (fieldErrors) => {
             playHaptic('error')
             const invalidField = TEXT_FIELDS.find((field) => fieldErrors[field])
-            if (invalidField) inputRefs[invalidField].current?.focus()
+            if (invalidField) focusInput(invalidField)
         })()
     }
 
     const distances = readDistances(values, original)
-    return { values, distances, change, getError, setDateLimitError, inputRefs, submit, trigger: form.trigger }
+    return {
+        values,
+        distances,
+        change,
+        getError,
+        setDateLimitError,
+        registerInput,
+        focusInput,
+        submit,
+        trigger: form.trigger,
+    }
 }

@@ -22,8 +22,9 @@ export function ImportReview({ file, target, onPickFile }: Props) {
     const { t } = useTranslation('transfer')
     const { distanceUnit } = useProfile()
     const today = useToday()
-    const firstYear = Number((target.startDate ?? today).slice(0, 4))
-    const [settings, setSettings] = useState(() => detectImportSettings(file.table, { unit: distanceUnit, firstYear }))
+    const [settings, setSettings] = useState(() =>
+        detectImportSettings(file.table, { unit: distanceUnit, startDate: target.startDate, today })
+    )
     const [skipsProblems, setSkipsProblems] = useState(false)
     const dayImport = useImportDays(target.hikeId)
     const plan = useMemo(
