@@ -33,7 +33,7 @@ export function createHikeCalendar(
         return { date, kind: isExpected ? 'missed' : 'open' }
     }
 
-    return { initialDate: lastLogDate ?? firstDate ?? today, getDay }
+    return { initialDate: hike.status === 'active' ? today : (lastLogDate ?? firstDate ?? today), getDay }
 }
 
 export type MonthSummary = { miles: number; loggedDayCount: number; zeroCount: number; missedDates: CalendarDate[] }

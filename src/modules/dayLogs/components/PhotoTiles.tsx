@@ -33,6 +33,7 @@ export function PhotoTiles({ photos, picker, onOpen, onRemove }: Props) {
 
     return (
         <View style={styles.section}>
+            <PhotoPickerNotice picker={picker} />
             <View>
                 <GroupTitle>
                     {photoCount > 0
@@ -86,7 +87,6 @@ export function PhotoTiles({ photos, picker, onOpen, onRemove }: Props) {
                     ))}
                 </View>
             </View>
-            <PhotoPickerNotice picker={picker} />
         </View>
     )
 }

@@ -54,7 +54,14 @@ export function CalendarDayCell({ date }: { date?: DateData }) {
                     {date.day}
                 </Text>
                 {miles !== null && (
-                    <Text variant="captionStrong" color={foreground} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                    <Text
+                        variant="captionStrong"
+                        numberOfLines={1}
+                        adjustsFontSizeToFit
+                        style={styles.distance}
+                        color={foreground}
+                        maxFontSizeMultiplier={MAX_FONT_SCALE}
+                    >
                         {formatDistanceValue(miles)}
                     </Text>
                 )}
@@ -67,5 +74,6 @@ export function CalendarDayCell({ date }: { date?: DateData }) {
 const styles = StyleSheet.create({
     target: { alignSelf: 'stretch', padding: spacing.xxs },
     cell: { minHeight: sizes.touchTarget, alignItems: 'center', paddingTop: spacing.xs, borderRadius: radii.sm },
+    distance: { fontSize: 12 },
     today: { borderWidth: 1.5 },
 })

@@ -83,7 +83,7 @@ function WeekdayHeader() {
 const styles = StyleSheet.create({
     card: { paddingHorizontal: spacing.sm, paddingTop: spacing.sm, gap: spacing.sm },
     header: { flexDirection: 'row', alignItems: 'center' },
-    title: { flex: 1, paddingLeft: spacing.sm },
+    title: { flex: 1, fontSize: 20, paddingLeft: spacing.sm },
     calendar: { paddingLeft: 0, paddingRight: 0 },
     weekdays: { flexDirection: 'row', paddingBottom: spacing.xs },
     weekday: { flex: 1 },
