@@ -1,4 +1,4 @@
-import i18next from 'i18next'
+import { createInstance } from 'i18next'
 import { initReactI18next } from 'react-i18next'
 import auth from './en/auth.json'
 import common from './en/common.json'
@@ -37,7 +37,7 @@ declare module 'i18next' {
     }
 }
 
-export const i18n = i18next.createInstance()
+export const i18n = createInstance()
 
 // Hermes has no Intl.PluralRules. i18next then applies its built-in one/other rule, which is correct for English.
 i18n.use(initReactI18next).init({

@@ -39,7 +39,7 @@ export function findHikeSummary(reader: Reader, hikeId: string): Promise<HikeSum
     return reader.getFirst<HikeSummary>(`${SELECT_HIKE_SUMMARIES} AND hikes.id = ? GROUP BY hikes.id`, [hikeId])
 }
 
-export async function getHikeProgress(reader: Reader, hike: Hike, today: CalendarDate): Promise<HikeProgress> {
+async function getHikeProgress(reader: Reader, hike: Hike, today: CalendarDate): Promise<HikeProgress> {
     const rows = await reader.getAll<{ date: CalendarDate; miles: number; isEstimated: number }>(
         'SELECT date, miles, isEstimated FROM dayLogs WHERE hikeId = ? AND deletedAt IS NULL ORDER BY date',
         [hike.id]

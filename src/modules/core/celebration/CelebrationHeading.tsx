@@ -49,7 +49,7 @@ export function CelebrationHeading({ overline, title, message, children }: Props
             <Text variant="overline" color="onHeroSecondary" align="center">
                 {overline}
             </Text>
-            <Text variant="largeTitle" color="onHero" role="heading" align="center">
+            <Text variant="largeTitle" color="onHero" role="heading" align="center" numberOfLines={3}>
                 {title}
             </Text>
             <Text color="onHeroSecondary" align="center">

@@ -1,9 +1,11 @@
+import { StatusBar } from 'expo-status-bar'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { sizes, spacing } from '@/constants/layout'
 import { durationsMs } from '@/constants/motion'
 import { Button } from '../components/Button'
+import { Notice } from '../components/Notice'
 import { Overlay } from '../components/Overlay'
 import { Reveal } from '../components/Reveal'
 import { Ridges } from '../components/Ridges'
@@ -27,6 +29,7 @@ export function CelebrationOverlay({ achievement, onClose }: Props) {
                 aria-label={t(`celebration.${achievement.type}.overline`)}
                 style={[styles.screen, screenStyle]}
             >
+                <StatusBar style="light" />
                 <Ridges height={280} />
                 <ScrollView contentContainerStyle={styles.scrollContent} alwaysBounceVertical={false}>
                     <Reveal fromOffsetY={16} durationMs={durationsMs.slow} style={styles.content}>
@@ -38,6 +41,14 @@ export function CelebrationOverlay({ achievement, onClose }: Props) {
                     </Reveal>
                 </ScrollView>
                 <View style={styles.footer}>
+                    {achievement.type === 'hike' && achievement.didPauseLocationSharing && (
+                        <Notice
+                            tone="accent"
+                            icon="pause-circle-outline"
+                            title={t('celebration.hike.pausedTitle')}
+                            message={t('celebration.hike.pausedMessage')}
+                        />
+                    )}
                     <Button variant="hero" label={t(`celebration.${achievement.type}.close`)} onPress={onClose} />
                 </View>
             </Reveal>
@@ -48,6 +59,12 @@ export function CelebrationOverlay({ achievement, onClose }: Props) {
 const styles = StyleSheet.create({
     screen: { flex: 1 },
     scrollContent: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
-    content: { width: '100%', maxWidth: 340, gap: spacing.xxl },
-    footer: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center', padding: spacing.xl },
+    content: { width: '100%', maxWidth: 340 },
+    footer: {
+        width: '100%',
+        maxWidth: sizes.maxContentWidth,
+        alignSelf: 'center',
+        gap: spacing.md,
+        padding: spacing.xl,
+    },
 })

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next'
 import { countHikeDays } from '@/domain/timeline'
-import { Notice } from '../components/Notice'
 import { useDistanceFormat } from '../hooks/useDistanceFormat'
 import { Medal } from '../resume/Medal'
 import type { Achievement } from './achievement'
 import { CelebrationHeading, MEDAL_SIZE } from './CelebrationHeading'
 
-export function HikeCelebration({ hike, threshold, didPauseLocationSharing }: Extract<Achievement, { type: 'hike' }>) {
+export function HikeCelebration({ hike, threshold }: Extract<Achievement, { type: 'hike' }>) {
     const { t } = useTranslation()
     const { unit, formatDistance, formatWholeValue } = useDistanceFormat()
     const dayCount = countHikeDays(hike)
@@ -18,22 +17,12 @@ export function HikeCelebration({ hike, threshold, didPauseLocationSharing }: Ex
         t('celebration.hike.message'),
     ]
     return (
-        <>
-            <CelebrationHeading
-                overline={t('celebration.hike.overline')}
-                title={hike.name}
-                message={sentences.filter(Boolean).join(' ')}
-            >
-                <Medal variant="hero" size={MEDAL_SIZE} icon="flag-checkered" />
-            </CelebrationHeading>
-            {didPauseLocationSharing && (
-                <Notice
-                    tone="accent"
-                    icon="pause-circle-outline"
-                    title={t('celebration.hike.pausedTitle')}
-                    message={t('celebration.hike.pausedMessage')}
-                />
-            )}
-        </>
+        <CelebrationHeading
+            overline={t('celebration.hike.overline')}
+            title={hike.name}
+            message={sentences.filter(Boolean).join(' ')}
+        >
+            <Medal variant="hero" size={MEDAL_SIZE} icon="flag-checkered" />
+        </CelebrationHeading>
     )
 }

@@ -1,10 +1,11 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, StyleSheet, View } from 'react-native'
+import { Keyboard, Platform, StyleSheet, View } from 'react-native'
 import { spacing } from '@/constants/layout'
 import { formatRelativeDate } from '../formatting/dates'
 import { useAdapters } from '../session/useAdapters'
 import { useTheme } from '../theme/ThemeProvider'
+import { Button } from './Button'
 import { IconButton } from './IconButton'
 import { Row } from './Row'
 
@@ -23,6 +24,9 @@ type Props = {
     error?: string
 }
 
+// The iOS calendar reports every turn of its month wheel, and no tap on the date that it already shows.
+const HAS_DONE_BUTTON = Platform.OS === 'ios'
+
 /** A row of a Group that opens the platform's date picker. All dates are calendar dates (YYYY-MM-DD). */
 export function DateRow({ label, value, today, onChange, onClear, placeholder, initialDate, error, ...range }: Props) {
     const { t } = useTranslation()
@@ -31,6 +35,7 @@ export function DateRow({ label, value, today, onChange, onClear, placeholder, i
     const [isOpen, setIsOpen] = useState(false)
     const isClearable = onClear !== undefined && value !== null
     const defaultDate = range.minimumDate && range.minimumDate > today ? range.minimumDate : today
+    const shownDate = value ?? initialDate ?? defaultDate
 
     function togglePicker() {
         Keyboard.dismiss()
@@ -67,13 +72,16 @@ export function DateRow({ label, value, today, onChange, onClear, placeholder, i
             {isOpen && (
                 <DatePicker
                     {...range}
-                    value={value ?? initialDate ?? defaultDate}
+                    value={shownDate}
                     accessibilityLabel={label}
                     accentColor={colors.accent}
                     colorScheme={scheme}
-                    onSelect={selectDate}
+                    onSelect={HAS_DONE_BUTTON ? onChange : selectDate}
                     onDismiss={() => setIsOpen(false)}
                 />
+            )}
+            {isOpen && HAS_DONE_BUTTON && (
+                <Button variant="plain" label={t('actions.done')} onPress={() => selectDate(shownDate)} />
             )}
         </View>
     )

@@ -1,10 +1,12 @@
 import { StyleSheet } from 'react-native'
 import { spacing } from '@/constants/layout'
+import { useAnnouncement } from '../hooks/useAnnouncement'
 import { Text } from './Text'
 
 type Props = { message?: string | null; isInRow?: boolean }
 
 export function FieldError({ message, isInRow }: Props) {
+    useAnnouncement(message)
     if (!message) return null
     return (
         <Text

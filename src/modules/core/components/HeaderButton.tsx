@@ -21,5 +21,5 @@ export function HeaderButton({ label, onPress, isPrimary, disabled }: Props) {
 }
 
 const styles = StyleSheet.create({
-    button: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.lg },
+    button: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.md },
 })

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import { radii, sizes, spacing } from '@/constants/layout'
+import { useAnnouncement } from '../hooks/useAnnouncement'
 import { useTheme } from '../theme/ThemeProvider'
 import { Icon, type IconName } from './Icon'
 import { Text } from './Text'
@@ -25,6 +26,7 @@ const defaultIcons: Record<Tone, IconName> = {
 export function Notice({ message, title, tone = 'neutral', icon = defaultIcons[tone], action }: Props) {
     const { colors } = useTheme()
     const { foreground, background } = tones[tone]
+    useAnnouncement(tone === 'danger' ? message : null)
     return (
         <View
             role={tone === 'danger' ? 'alert' : 'status'}

@@ -1,11 +1,10 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FlatList, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { sizes, spacing } from '@/constants/layout'
 import { playHaptic } from '../haptics'
 import { EmptyState } from './EmptyState'
-import { GroupItem } from './GroupItem'
-import { GroupFooter } from './GroupLabels'
+import { Group } from './Group'
 import { Icon } from './Icon'
 import { Row } from './Row'
 import { SearchField } from './SearchField'
@@ -56,27 +55,22 @@ function OptionList<Value extends string>(props: ListProps<Value>) {
                     autoCapitalize={createOption ? 'words' : 'none'}
                 />
             </View>
-            <FlatList
-                data={matches}
-                keyExtractor={(option) => option.value}
-                initialNumToRender={20}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.list}
-                ListEmptyComponent={<EmptyState icon="magnify" title={t('noMatches', { query })} />}
-                ListFooterComponent={footer ? <GroupFooter>{footer}</GroupFooter> : null}
-                renderItem={({ item, index }) => (
-                    <GroupItem index={index} count={matches.length}>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
+                {matches.length === 0 && <EmptyState icon="magnify" title={t('noMatches', { query })} />}
+                <Group footer={footer}>
+                    {matches.map((option) => (
                         <Row
+                            key={option.value}
                             role="radio"
-                            aria-checked={item.value === value}
-                            title={item.label}
-                            subtitle={item.description}
-                            trailing={item.value === value && <Icon name="check" color="accent" />}
-                            onPress={() => selectOption(item)}
+                            aria-checked={option.value === value}
+                            title={option.label}
+                            subtitle={option.description}
+                            trailing={option.value === value && <Icon name="check" color="accent" />}
+                            onPress={() => selectOption(option)}
                         />
-                    </GroupItem>
-                )}
-            />
+                    ))}
+                </Group>
+            </ScrollView>
         </>
     )
 }

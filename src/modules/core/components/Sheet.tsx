@@ -14,7 +14,7 @@ type Props = PropsWithChildren<{
     title: string
     isOpen: boolean
     onClose: () => void
-    /** Fills the available height and leaves scrolling to the children, for a virtualized list. */
+    /** Fills the available height and leaves scrolling to the children. */
     isFullHeight?: boolean
 }>
 

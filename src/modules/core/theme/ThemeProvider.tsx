@@ -3,7 +3,7 @@ import { createContext, type PropsWithChildren, use, useEffect, useMemo, useStat
 import { Appearance, useColorScheme } from 'react-native'
 import { type ColorScheme, type Palette, palettes } from '@/constants/colors'
 
-export type ThemePreference = ColorScheme | 'system'
+type ThemePreference = ColorScheme | 'system'
 
 type Theme = {
     colors: Palette

@@ -43,7 +43,7 @@ describe('progress', () => {
         await renderDetail({ plannedMiles: null }, seedThreeDays)
 
         expect(screen.getByLabelText('30.0 mi logged')).toBeOnTheScreen()
-        expect(screen.queryByRole('progressbar', { name: 'Hike progress' })).toBeNull()
+        expect(screen.queryByRole('progressbar', { name: 'Hike progress' })).not.toBeOnTheScreen()
     })
 
     it('suggests completion once the planned miles are logged', async () => {

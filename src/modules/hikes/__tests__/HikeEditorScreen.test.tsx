@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { Platform } from 'react-native'
 import type { Database } from '@/db/database'
 import { StorageFullError } from '@/db/errors'
 import { listHikeSummaries, listSections } from '@/db/queries/hikes'
@@ -27,12 +28,16 @@ async function renderEditor(seed?: (database: Database) => Promise<unknown>) {
 
     async function selectDate(name: RegExp, date: string) {
         await press(name)
-        fireEvent.changeText(screen.getByTestId('date-picker'), date)
+        const picker = screen.getByTestId('date-picker')
+        const isIos = Platform.OS === 'ios'
+        // The iOS calendar emits no event for the date that it already shows.
+        if (!isIos || picker.props.value !== date) fireEvent.changeText(picker, date)
+        if (isIos) await press('Done')
     }
 
     async function save() {
         await press('Save hike')
-        await waitFor(() => expect(screen.queryByRole('button', { name: 'Save hike' })).toBeNull())
+        await waitFor(() => expect(screen.queryByRole('button', { name: 'Save hike' })).not.toBeOnTheScreen())
         return listHikeSummaries(account.database)
     }
 
@@ -112,6 +117,15 @@ describe('saving', () => {
         expect(await save()).toMatchObject([{ status: 'completed', endDate: '2026-05-18' }])
     })
 
+    it('accepts the date that the picker opens on', async () => {
+        const { selectDate, save } = await renderEditor()
+        typeText('Name', 'Home loop')
+
+        await selectDate(/^Start date/, '2026-05-20')
+
+        expect(await save()).toMatchObject([{ startDate: '2026-05-20' }])
+    })
+
     it('stores a past hike as estimated days', async () => {
         const { press, selectDate, save } = await renderEditor()
         typeText('Name', 'West Highland Way')
@@ -151,7 +165,7 @@ describe('trail catalog', () => {
         await selectTrail('Home loop', /^Use/)
 
         expect(screen.getByLabelText('Planned miles')).toHaveDisplayValue('')
-        expect(screen.queryByLabelText('Section 1 name')).toBeNull()
+        expect(screen.queryByLabelText('Section 1 name')).not.toBeOnTheScreen()
     })
 
     it('keeps saved sections unless their replacement is confirmed', async () => {

@@ -64,7 +64,7 @@ it.each([
     await renderActiveHike(options)
     await screen.findByRole('button', { name: 'Log today' })
 
-    expect(screen.queryByRole('button', { name: 'Log yesterday' })).toBeNull()
+    expect(screen.queryByRole('button', { name: 'Log yesterday' })).not.toBeOnTheScreen()
 })
 
 it('recovers from a failed read with Retry', async () => {

@@ -74,5 +74,5 @@ it('offers private links instead of a page for a private profile', async () => {
     await user.press(await screen.findByRole('button', { name: 'Share your resume' }))
 
     expect(screen.getByRole('button', { name: /Private links/ })).toBeOnTheScreen()
-    expect(screen.queryByRole('button', { name: 'Share public page' })).toBeNull()
+    expect(screen.queryByRole('button', { name: 'Share public page' })).not.toBeOnTheScreen()
 })
