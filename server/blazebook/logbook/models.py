@@ -5,7 +5,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ARRAY, ForeignKey, Index, Uuid
 from sqlalchemy.orm import Mapped, mapped_column
 
 from blazebook.database import AccountId
@@ -75,6 +75,8 @@ class DayLog(SyncedRecord):
     camp_name: Mapped[str | None]
     is_descending: Mapped[bool] = mapped_column(default=False)
     is_estimated: Mapped[bool] = mapped_column(default=False)
+    # The latest versions that an edit has replaced, oldest first; see `sync.conflicts.get_version_id`.
+    replaced_version_ids: Mapped[list[UUID] | None] = mapped_column(ARRAY(Uuid))
 
 
 class ConflictCopy(SyncedRecord):

@@ -93,4 +93,5 @@ class Batch:
         """Write a version of `record` that no phone sent. Phones learn of it by pulling."""
         record.updated_at += VERSION_STEP
         self.changes.add(entity_name, record)
+        self.records[entity_name, record.id] = record
         self.has_server_changes = True

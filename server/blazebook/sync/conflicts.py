@@ -1,8 +1,9 @@
 """What happens when an edit differs from the stored record, and the rules that span several records."""
 
 from collections.abc import Callable
+from datetime import datetime
 from typing import Any
-from uuid import uuid5
+from uuid import UUID, uuid5
 
 from sqlalchemy import select
 
@@ -18,12 +19,13 @@ from blazebook.sync.fields import truncate_to_milliseconds
 from blazebook.sync.record import SyncedRecord
 from blazebook.sync.signals import privacy_changed
 
+MAX_REPLACED_VERSION_COUNT = 50
 STRICTEST_PRIVACY = PrivacyPayload(
     profile_visibility=ProfileVisibility.PRIVATE, location_visibility=LocationVisibility.TRAMILY, sharing_enabled=False
 )
 
 
-def keep_newer(batch: Batch, edit: Edit, record: SyncedRecord) -> None:
+def keep_newer_version(batch: Batch, edit: Edit, record: SyncedRecord) -> None:
     """The newer `updated_at` wins, and a tie keeps the stored record."""
     if edit.updated_at > record.updated_at:
         batch.write_edit(edit)
@@ -31,33 +33,45 @@ def keep_newer(batch: Batch, edit: Edit, record: SyncedRecord) -> None:
 
 def merge_hike(batch: Batch, edit: Edit, hike: Hike) -> None:
     was_active = hike.status == HikeStatus.ACTIVE
-    keep_newer(batch, edit, hike)
+    keep_newer_version(batch, edit, hike)
     if was_active and hike.status == HikeStatus.COMPLETED and hike.deleted_at is None:
         batch.changes.completed_hike_ids.append(hike.id)
+
+
+def get_version_id(day_log_id: UUID, updated_at: datetime, notes: str) -> UUID:
+    """Two phones can give different versions the same `updated_at`, so the id includes `notes`."""
+    return uuid5(day_log_id, f"{updated_at.timestamp()}:{notes}")
+
+
+def record_replaced_version(day_log: DayLog) -> None:
+    version_id = get_version_id(day_log.id, day_log.updated_at, day_log.notes)
+    day_log.replaced_version_ids = [*(day_log.replaced_version_ids or []), version_id][-MAX_REPLACED_VERSION_COUNT:]
 
 
 def keep_conflict_copy(batch: Batch, day_log: DayLog, losing_version: Edit | DayLog, notes: str) -> bool:
     """Store `notes` unless they are blank, were deleted, or were already stored. Return whether they were stored."""
     if losing_version.deleted_at is not None or not notes.strip():
         return False
-    # The id is deterministic, so that a resent item neither duplicates a copy nor revives a resolved one.
-    copy_id = uuid5(day_log.id, f"{losing_version.updated_at.timestamp()}:{notes}")
-    if db.session.get(ConflictCopy, copy_id) is not None:
+    # A resent item loses to any edit that was made on top of it, and must neither add a copy nor revive a resolved one.
+    version_id = get_version_id(day_log.id, losing_version.updated_at, notes)
+    if version_id in (day_log.replaced_version_ids or []) or db.session.get(ConflictCopy, version_id) is not None:
         return False
     now = truncate_to_milliseconds(get_current_time())
-    copy = ConflictCopy(id=copy_id, owner_id=batch.owner_id, day_log_id=day_log.id, notes=notes, updated_at=now)
+    copy = ConflictCopy(id=version_id, owner_id=batch.owner_id, day_log_id=day_log.id, notes=notes, updated_at=now)
     batch.write_server_change(EntityName.CONFLICT_COPY, copy)
     reschedule_erasure(day_log)
     return True
 
 
 def merge_day_log(batch: Batch, edit: Edit, day_log: DayLog) -> None:
-    if edit.is_concurrent_with(day_log) and edit.values["notes"] != day_log.notes:
-        if edit.updated_at > day_log.updated_at:
+    has_conflict = edit.is_concurrent_with(day_log) and edit.values["notes"] != day_log.notes
+    if edit.updated_at > day_log.updated_at:
+        if has_conflict:
             keep_conflict_copy(batch, day_log, day_log, day_log.notes)
-        else:
-            edit.has_effect = keep_conflict_copy(batch, day_log, edit, edit.values["notes"])
-    keep_newer(batch, edit, day_log)
+        record_replaced_version(day_log)
+        batch.write_edit(edit)
+    elif has_conflict:
+        edit.has_effect = keep_conflict_copy(batch, day_log, edit, edit.values["notes"])
 
 
 def keep_stricter_privacy(batch: Batch, edit: Edit, privacy: Privacy) -> None:
@@ -80,13 +94,13 @@ def merge_privacy(batch: Batch, edit: Edit, privacy: Privacy) -> None:
     if edit.is_concurrent_with(privacy):
         keep_stricter_privacy(batch, edit, privacy)
     else:
-        keep_newer(batch, edit, privacy)
+        keep_newer_version(batch, edit, privacy)
     current = PrivacyPayload.model_validate(privacy)
     if current != previous:
         privacy_changed.send(batch.owner_id, previous=previous, current=current)
 
 
-# Other entities use `keep_newer`.
+# Other entities use `keep_newer_version`.
 MERGE_FUNCTIONS: dict[EntityName, Callable[[Batch, Edit, Any], None]] = {
     EntityName.HIKE: merge_hike,
     EntityName.DAY_LOG: merge_day_log,

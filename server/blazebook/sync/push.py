@@ -37,7 +37,7 @@ def apply_edit(batch: Batch, edit: Edit) -> None:
     elif edit.is_replay_of(record):
         edit.status = PushStatus.APPLIED
     else:
-        conflicts.MERGE_FUNCTIONS.get(edit.entity.name, conflicts.keep_newer)(batch, edit, record)
+        conflicts.MERGE_FUNCTIONS.get(edit.entity.name, conflicts.keep_newer_version)(batch, edit, record)
 
 
 def create_result(batch: Batch, outcome: Edit | ApiError) -> PushResult:

@@ -1,5 +1,8 @@
 import pytest
+from sqlalchemy import delete
 
+from blazebook.extensions import db
+from blazebook.logbook.models import ConflictCopy
 from tests.sync_client import (
     build_hike_item,
     build_item,
@@ -82,6 +85,40 @@ def test_resent_losing_edit_does_not_revive_a_resolved_copy(client, day_log):
     push(client, losing_edit)
 
     assert list_copied_notes(client) == []
+
+
+@pytest.mark.parametrize("later_edit_count", [1, 3])
+def test_resent_edit_that_another_phone_has_built_on_makes_no_copy(client, day_log, later_edit_count):
+    edits = [edit_item(day_log, 1, notes="From A")]
+    for index in range(later_edit_count):
+        edits.append(edit_item(edits[-1], 2 + index, notes=f"From B {index}"))
+    push(client, *edits)
+
+    push(client, edits[0])
+
+    assert list_copied_notes(client) == []
+
+
+def test_edit_with_the_timestamp_of_a_replaced_version_but_other_notes_is_copied(client, day_log):
+    replaced_edit = edit_item(day_log, 1, notes="From A")
+    push(client, replaced_edit, edit_item(replaced_edit, 2, notes="From A again"))
+
+    push(client, edit_item(day_log, 1, notes="From B"))
+
+    assert list_copied_notes(client) == ["From B"]
+
+
+def test_repair_may_send_a_copy_together_with_the_edit_that_recreates_it(client, day_log):
+    push(client, edit_item(day_log, 2, notes="Newer"))
+    losing_edit = edit_item(day_log, 1, notes="Older")
+    push(client, losing_edit)
+    (copy,) = pull_entity(client, "conflictCopy")
+    # As in a backup from before the conflict.
+    db.session.execute(delete(ConflictCopy))
+
+    push(client, losing_edit, copy | {"op": "upsert"})
+
+    assert list_copied_notes(client) == ["Older"]
 
 
 def test_milestone_recorded_by_two_phones_exists_once(client):

@@ -91,6 +91,16 @@ def test_replayed_day_log_leaves_its_hike_deleted(client, hike, day_log):
     assert is_deleted(client, hike)
 
 
+def test_resent_edit_that_was_since_replaced_leaves_its_hike_deleted(client, hike, day_log):
+    resent_edit = edit_item(day_log, 1, notes="From A")
+    push(client, resent_edit, edit_item(resent_edit, 2, notes="From B"))
+    push(client, delete_item(hike, 60))
+
+    push(client, resent_edit)
+
+    assert is_deleted(client, hike)
+
+
 def test_hike_deleted_in_the_batch_of_a_day_log_edit_stays_deleted(client, hike, day_log):
     push(client, edit_item(day_log, 1, notes="Edited"), delete_item(hike, 2))
 
@@ -158,6 +168,24 @@ def test_erased_photo_cannot_be_uploaded_again(client, photo, clock):
     expire_after(clock, days=30)
 
     assert upload_photo(client, photo["recordId"], create_image()).status_code == 404
+
+
+def test_newer_edit_restores_an_erased_day_log_with_its_notes(client, day_log, clock):
+    push(client, delete_item(day_log, 1))
+    expire_after(clock, days=30)
+    push(client, edit_item(day_log, 2, notes="From B"))
+
+    expire_after(clock, days=30)
+
+    assert (is_deleted(client, day_log), pull_record(client, day_log)["payload"]["notes"]) == (False, "From B")
+
+
+def test_erased_photo_can_be_uploaded_after_a_newer_edit_restores_it(client, day_log, photo, clock):
+    push(client, delete_item(day_log, 1))
+    expire_after(clock, days=30)
+    push(client, edit_item(day_log, 2), edit_item(photo, 2))
+
+    assert upload_photo(client, photo["recordId"], create_image()).status_code == 200
 
 
 def test_photo_that_arrives_after_its_day_log_was_erased_is_erased_too(client, day_log, clock):
