@@ -38,11 +38,11 @@ def find_account_export(account_id: UUID) -> DataExport | None:
     return db.session.scalar(select(DataExport).where(DataExport.owner_id == account_id))
 
 
-def find_export_of_live_account(export_id: UUID, status: ExportStatus) -> DataExport | None:
+def find_export_of_live_account(export_id: UUID) -> DataExport | None:
     return db.session.scalar(
         select(DataExport)
         .join(Account, Account.id == DataExport.owner_id)
-        .where(DataExport.id == export_id, DataExport.status == status, Account.deleted_at.is_(None))
+        .where(DataExport.id == export_id, Account.deleted_at.is_(None))
     )
 
 
@@ -51,8 +51,10 @@ def find_downloadable_export(token: str) -> DataExport | None:
         export_id = UUID(create_link_serializer().loads(token))
     except BadSignature:
         return None
-    export = find_export_of_live_account(export_id, ExportStatus.READY)
-    return export if export and not export.is_expired and get_archive_path(export).is_file() else None
+    export = find_export_of_live_account(export_id)
+    if export is None or export.status != ExportStatus.READY or export.is_expired:
+        return None
+    return export if get_archive_path(export).is_file() else None
 
 
 def delete_export(export: DataExport) -> None:
@@ -83,8 +85,9 @@ def mark_export_failed(export: DataExport) -> None:
 
 
 def build_export(export_id: UUID) -> None:
-    export = find_export_of_live_account(export_id, ExportStatus.PENDING)
-    if export is None:
+    """Each request queues a build, so two builds of one export may run at once."""
+    export = find_export_of_live_account(export_id)
+    if export is None or export.status != ExportStatus.PENDING:
         return
     path = get_archive_path(export)
     try:
@@ -95,7 +98,7 @@ def build_export(export_id: UUID) -> None:
         raise
 
     # The account may have been deleted, or the export replaced, during the build.
-    if find_export_of_live_account(export_id, ExportStatus.PENDING) is None:
+    if find_export_of_live_account(export_id) is None:
         path.unlink(missing_ok=True)
         return
     export.status = ExportStatus.READY

@@ -130,6 +130,21 @@ def test_request_during_a_build_keeps_that_build(account):
     assert service.prepare_export(account.id).id == service.prepare_export(account.id).id
 
 
+def test_archive_survives_a_duplicate_build_that_finishes_later(client, anonymous_client, account, monkeypatch):
+    export_id = service.prepare_export(account.id).id
+
+    def finish_other_build_first(*arguments):
+        monkeypatch.undo()
+        service.build_export(export_id)
+        service.write_archive(*arguments)
+
+    monkeypatch.setattr(service, "write_archive", finish_other_build_first)
+
+    service.build_export(export_id)
+
+    assert anonymous_client.get(urlsplit(client.get("/account/export").json["url"]).path).status_code == 200
+
+
 def test_build_on_a_full_disk_is_reported_as_failed(client, account, monkeypatch):
     def raise_no_space(_account, _file):
         raise OSError(errno.ENOSPC, os.strerror(errno.ENOSPC))
