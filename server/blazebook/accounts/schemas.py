@@ -7,6 +7,7 @@ from email_validator import validate_email
 from pydantic import AfterValidator, Field, StrictBool
 
 from blazebook.accounts.models import DistanceUnit, LocationVisibility, ProfileVisibility
+from blazebook.accounts.trail_names import normalize_trail_name
 from blazebook.schemas import ApiModel, Sanitized, constrain_text
 
 MIN_PASSWORD_LENGTH = 8
@@ -34,7 +35,7 @@ Email = Annotated[
 ]
 Password = Annotated[str, constrain_text(MAX_PASSWORD_LENGTH)]
 NewPassword = Annotated[str, constrain_text(MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH)]
-TrailName = Annotated[str, constrain_text(30, 2, trim=True), Sanitized]
+TrailName = Annotated[str, constrain_text(30, 2, trim=True), Sanitized, AfterValidator(normalize_trail_name)]
 TimeZoneName = Annotated[str, Field(min_length=1), AfterValidator(resolve_time_zone)]
 
 

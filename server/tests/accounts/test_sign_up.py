@@ -48,6 +48,26 @@ def test_taken_trail_name_creates_no_account(anonymous_client, trail_name):
     assert db.session.scalar(select(func.count()).select_from(Account)) == 1
 
 
+@pytest.mark.parametrize(
+    "trail_name",
+    ["Ol' Blue\u200b", "Ol' Bl\u00adue", "Ol' Blue\ufe0f", "Ol\u2019 Blue"],
+    ids=["zero-width space", "soft hyphen", "variation selector", "typographic apostrophe"],
+)
+def test_trail_name_that_looks_like_a_taken_one_is_refused(anonymous_client, trail_name):
+    create_account("Ol' Blue")
+
+    assert sign_up(anonymous_client, trailName=trail_name).status_code == 409
+
+
+def test_line_break_in_a_trail_name_becomes_a_space(anonymous_client):
+    assert sign_up(anonymous_client, trailName="Two\r\nSpoons").json["profile"]["trailName"] == "Two Spoons"
+
+
+@pytest.mark.parametrize("trail_name", ["\u200b\u200b", ".."], ids=["invisible", "dot segment"])
+def test_trail_name_that_cannot_name_a_page_is_refused(anonymous_client, trail_name):
+    assert "trailName" in sign_up(anonymous_client, trailName=trail_name).json["fields"]
+
+
 def test_taken_email_is_refused_in_any_case(anonymous_client):
     create_account(email="moss@example.com")
 

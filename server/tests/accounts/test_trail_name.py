@@ -1,3 +1,6 @@
+import pytest
+
+from blazebook.accounts.trail_names import get_trail_name_search_key
 from tests.builders import create_account
 from tests.sync_client import get_cursor, pull
 
@@ -24,3 +27,11 @@ def test_own_trail_name_may_change_case(client):
     change_trail_name(client, "moss")
 
     assert change_trail_name(client, "Moss").json["trailName"] == "Moss"
+
+
+@pytest.mark.parametrize(
+    ("trail_name", "typed_name"),
+    [("Ol\u2019 Blue", "ol' blue"), ("Bjørn", "bjorn"), ("Łoś", "los"), ("Blåbær", "blabaer")],
+)
+def test_search_key_matches_the_name_as_typed_on_an_english_keyboard(trail_name, typed_name):
+    assert get_trail_name_search_key(trail_name) == typed_name
