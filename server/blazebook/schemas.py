@@ -49,7 +49,10 @@ Timestamp = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]
 
 
 def create_json_response(body: ApiModel, status: int = 200, *, exclude_none: bool = False) -> Response:
-    return Response(body.model_dump_json(exclude_none=exclude_none), status, mimetype="application/json")
+    response = Response(body.model_dump_json(exclude_none=exclude_none), status, mimetype="application/json")
+    # A phone's HTTP cache would keep notes, pings and tokens on disk after sign-out.
+    response.cache_control.no_store = True
+    return response
 
 
 def create_empty_response(status: int = 204) -> Response:
