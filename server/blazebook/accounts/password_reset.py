@@ -7,9 +7,9 @@ from uuid import UUID
 from flask import current_app, render_template
 from flask_mail import Message
 from itsdangerous import BadSignature, URLSafeTimedSerializer
-from werkzeug.security import generate_password_hash
 
 from blazebook.accounts.models import Account
+from blazebook.accounts.passwords import hash_password
 from blazebook.accounts.service import revoke_auth_sessions
 from blazebook.config import get_settings
 from blazebook.extensions import db
@@ -49,5 +49,5 @@ def lock_account_for_reset(token: str) -> Account | None:
 
 
 def reset_password(account: Account, new_password: str) -> None:
-    account.password_hash = generate_password_hash(new_password)
+    account.password_hash = hash_password(new_password)
     revoke_auth_sessions(account.id)

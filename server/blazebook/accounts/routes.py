@@ -1,10 +1,10 @@
 from flask import Response
-from werkzeug.security import generate_password_hash
 
 from blazebook.accounts import rate_limits, service, tasks
 from blazebook.accounts.authentication import get_current_account, get_current_auth_session, start_auth_session
 from blazebook.accounts.deletion import mark_account_deleted
 from blazebook.accounts.models import Account, AuthSession
+from blazebook.accounts.passwords import hash_password
 from blazebook.accounts.schemas import (
     AuthResponse,
     EmailBody,
@@ -40,7 +40,7 @@ def create_auth_response(account: Account, status: int) -> Response:
 @limiter.limit(rate_limits.SIGN_UP_LIMIT, key_func=rate_limits.get_email_key)
 def sign_up(body: SignUpRequest) -> Response:
     """Create an account. Answers 409 with the code `trail_name_taken` or `email_taken`."""
-    password_hash = generate_password_hash(body.password)
+    password_hash = hash_password(body.password)
     account = service.create_account(body.email, password_hash, body.trail_name, body.time_zone, body.distance_unit)
     return create_auth_response(account, 201)
 

@@ -8,9 +8,9 @@ from uuid import UUID, uuid4
 from psycopg.errors import UniqueViolation
 from sqlalchemy import ColumnElement, delete, select, update
 from sqlalchemy.exc import IntegrityError
-from werkzeug.security import check_password_hash, generate_password_hash
 
 from blazebook.accounts.models import Account, AuthSession, DistanceUnit, Privacy, Profile
+from blazebook.accounts.passwords import hash_password, verify_password
 from blazebook.clock import EPOCH, get_current_time
 from blazebook.errors import ApiError
 from blazebook.extensions import db
@@ -67,14 +67,14 @@ def find_account_by_email(email: str) -> Account | None:
 
 
 @cache
-def get_decoy_password_hash() -> str:
-    return generate_password_hash(token_hex())
+def get_dummy_password_hash() -> str:
+    return hash_password(token_hex())
 
 
 def verify_credentials(email: str, password: str) -> Account:
     account = find_account_by_email(email)
     # Hashing for an unknown email too keeps the response time from revealing which emails have accounts.
-    is_match = check_password_hash(account.password_hash if account else get_decoy_password_hash(), password)
+    is_match = verify_password(account.password_hash if account else get_dummy_password_hash(), password)
     if account is None or not is_match:
         raise ApiError(401, "invalid_credentials", "The email or password is incorrect.")
     return account
@@ -89,10 +89,10 @@ def revoke_auth_sessions(account_id: UUID, *conditions: ColumnElement[bool]) -> 
 def change_password(auth_session: AuthSession, current_password: str, new_password: str) -> None:
     """Set the password and revoke every auth session except `auth_session`."""
     account = auth_session.account
-    if not check_password_hash(account.password_hash, current_password):
+    if not verify_password(account.password_hash, current_password):
         message = "The current password is incorrect."
         raise ApiError(403, "wrong_password", message, {"currentPassword": message})
-    account.password_hash = generate_password_hash(new_password)
+    account.password_hash = hash_password(new_password)
     revoke_auth_sessions(account.id, AuthSession.id != auth_session.id)
 
 

@@ -7,12 +7,13 @@ from blazebook.logbook.models import Photo
 from blazebook.media.images import reencode_photo
 from blazebook.media.storage import get_photo_path, get_remote_key, open_atomically
 from blazebook.sync.changes import EntityName, write_changes
+from blazebook.thread_pool import run_in_thread_pool
 
 
 def store_photo(account_id: UUID, photo_id: UUID, stream: IO[bytes]) -> str:
     """Store the image of a pushed photo record and return its remote key."""
     # Encoding is slow, so it precedes the account lock.
-    images = reencode_photo(stream)
+    images = run_in_thread_pool(reencode_photo, stream)
     remote_key = get_remote_key(photo_id)
 
     with write_changes(account_id) as changes:
