@@ -1,6 +1,7 @@
 import { signIn } from '../steps/account'
 import { getField, openSeededHike, PHOTO_PATH, pickFiles } from '../steps/dayLogs'
 import { openHike } from '../steps/hikes'
+import { interceptSql } from '../steps/interceptSql'
 import { createHiker, pushRecords } from '../support/api'
 import { captureScreen } from '../support/captureScreen'
 import { buildDayLog, buildHike, getDateDaysAgo } from '../support/records'
@@ -40,6 +41,11 @@ test('day log editor', async ({ device }) => {
     await device.restartApp()
     await page.getByRole('button', { name: 'Log today' }).click()
     await captureScreen(page, 'day-editor-restored-draft')
+
+    await interceptSql(page, 'INSERT INTO dayLogs', 'diskFull')
+    await page.getByRole('button', { name: 'Save day' }).click()
+    await expect(page.getByText(/^Not saved yet/)).toBeVisible()
+    await captureScreen(page, 'day-editor-disk-full')
 
     await page.goto('/day-editor?dayLogId=unknown')
     await expect(page.getByText('This day is no longer here')).toBeVisible()

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test'
 import { signIn } from '../steps/account'
 import { openSeededHike } from '../steps/dayLogs'
 import { openHike } from '../steps/hikes'
+import { interceptSql } from '../steps/interceptSql'
 import { captureScreen } from '../support/captureScreen'
 import { buildDayLog, buildHike } from '../support/records'
 import { expect, test } from '../support/test'
@@ -57,3 +58,18 @@ test('history of the demo hike', async ({ device: { page } }) => {
     await photo.click()
     await captureScreen(page, 'photo-viewer')
 })
+
+for (const [buttonName, sqlFragment] of [
+    ['Calendar', 'MIN(isEstimated)'],
+    ['Photos', 'FROM dayLogs JOIN photos'],
+    ['Search', 'dayLogSearchTexts'],
+]) {
+    test(`${buttonName} while its query fails or is pending`, async ({ device: { page } }) => {
+        const hike = buildHike()
+        await openSeededHike(page, hike, [buildDayLog(hike)])
+        await interceptSql(page, sqlFragment, 'error')
+        await captureFromHike(page, buttonName, `${buttonName.toLowerCase()}-error`)
+        await interceptSql(page, sqlFragment, 'pending')
+        await captureFromHike(page, buttonName, `${buttonName.toLowerCase()}-loading`)
+    })
+}

@@ -1,6 +1,7 @@
 import { openSeededHike } from '../steps/dayLogs'
 import { selectHikeAction } from '../steps/hikes'
-import { createLongCsv, pickCsv, readSample } from '../steps/transfer'
+import { interceptSql } from '../steps/interceptSql'
+import { createLongCsv, pickCsv, previewImport, readSample } from '../steps/transfer'
 import { captureScreen } from '../support/captureScreen'
 import { buildHike } from '../support/records'
 import { expect, test } from '../support/test'
@@ -35,4 +36,13 @@ test('import', async ({ device: { page } }) => {
     await page.getByRole('button', { name: 'Import 1 day' }).click()
     await expect(page.getByText('1 day imported')).toBeVisible()
     await captureScreen(page, 'import-done')
+})
+
+test('import in progress', async ({ device: { page } }) => {
+    await openSeededHike(page, buildHike())
+    await previewImport(page, createLongCsv(450))
+    await interceptSql(page, 'milestones', 'pending')
+    await page.getByRole('button', { name: 'Import 450 days' }).click()
+    await expect(page.getByText('450 of 450')).toBeVisible()
+    await captureScreen(page, 'import-progress')
 })

@@ -4,8 +4,6 @@ import type { Database, Reader } from '../database'
 
 const INDEX_CHUNK_SIZE = 200
 
-const UNINDEXED_LOGS = `FROM dayLogs WHERE id IN (SELECT id FROM dayLogs EXCEPT SELECT dayLogId FROM dayLogSearchTexts)`
-
 export type SearchResult = Pick<DayLog, 'id' | 'date' | 'miles' | 'campName' | 'notes'> & { hikeName: string }
 
 type SearchRequest = {
@@ -17,8 +15,11 @@ type SearchRequest = {
     offset?: number
 }
 
+/** Comparing counts suffices, because deleting a log keeps its row. */
 function hasUnindexedLogs(reader: Reader): Promise<boolean> {
-    return reader.getFirst(`SELECT 1 ${UNINDEXED_LOGS} LIMIT 1`).then(Boolean)
+    return reader
+        .getFirst('SELECT 1 WHERE (SELECT COUNT(*) FROM dayLogs) > (SELECT COUNT(*) FROM dayLogSearchTexts)')
+        .then(Boolean)
 }
 
 /**
@@ -29,7 +30,7 @@ async function updateSearchTexts(database: Database): Promise<void> {
     while (await hasUnindexedLogs(database)) {
         await database.transact(async (transaction) => {
             const logs = await transaction.getAll<SearchResult>(
-                `SELECT id, campName, notes ${UNINDEXED_LOGS} LIMIT ?`,
+                'SELECT id, campName, notes FROM dayLogs WHERE id NOT IN (SELECT dayLogId FROM dayLogSearchTexts) LIMIT ?',
                 [INDEX_CHUNK_SIZE]
             )
             const texts = logs.map(({ id, campName, notes }) => [id, foldForSearch(`${campName ?? ''}\n${notes}`)])
@@ -49,9 +50,10 @@ export async function searchDayLogs(
     await updateSearchTexts(database)
     if (terms.length === 0) return []
     const conditions = terms.map(() => 'instr(foldedText, ?) > 0').join(' AND ')
+    // CROSS JOIN fixes the join order, so SQLite walks the date index and stops at a full page.
     return database.getAll(
         `SELECT dayLogs.id, date, miles, campName, notes, hikes.name AS hikeName
-         FROM dayLogs JOIN hikes ON hikes.id = hikeId JOIN dayLogSearchTexts ON dayLogId = dayLogs.id
+         FROM dayLogs CROSS JOIN dayLogSearchTexts ON dayLogId = dayLogs.id CROSS JOIN hikes ON hikes.id = hikeId
          WHERE dayLogs.deletedAt IS NULL AND hikes.deletedAt IS NULL AND hikeId = coalesce(?, hikeId) AND ${conditions}
          ORDER BY date DESC, dayLogs.rowid DESC LIMIT ? OFFSET ?`,
         [hikeId, ...terms, limit, offset]

@@ -39,7 +39,7 @@ export function readCsvTable(bytes: Uint8Array): CsvTable {
     const rows = allRows.slice(firstDataIndex)
     if (rows.length === 0) throw new CsvFileError('noRows')
     if (rows.length > MAX_IMPORT_ROW_COUNT) throw new CsvFileError('tooManyRows')
-    return { headers: headerCells.slice(0, MAX_COLUMN_COUNT), rows }
+    return { headers: headerCells, rows }
 }
 
 function decodeText(bytes: Uint8Array): string {
@@ -71,7 +71,7 @@ function parseRows(text: string, delimiter: string | undefined): CsvRow[] {
         step: ({ data, errors }) => {
             rowNumber += 1
             if (errors.some((error) => error.type === 'Quotes')) throw new CsvFileError('invalidQuotes', rowNumber)
-            const cells = data.map((cell) => cell.trim())
+            const cells = data.slice(0, MAX_COLUMN_COUNT).map((cell) => cell.trim())
             if (cells.some(Boolean)) rows.push({ rowNumber, cells })
             if (rows.length > MAX_IMPORT_ROW_COUNT + HEADER_SEARCH_ROW_COUNT) throw new CsvFileError('tooManyRows')
         },
@@ -81,8 +81,8 @@ function parseRows(text: string, delimiter: string | undefined): CsvRow[] {
 
 function locateHeader(rows: string[][]): { headerCells: string[]; firstDataIndex: number } {
     const candidates = rows.slice(0, HEADER_SEARCH_ROW_COUNT)
-    const hasDate = (cells: string[]) => cells.slice(0, MAX_COLUMN_COUNT).some((cell) => parseDateCell(cell))
-    const scores = candidates.map((cells) => (hasDate(cells) ? 0 : countKnownHeaders(cells.slice(0, MAX_COLUMN_COUNT))))
+    const hasDate = (cells: string[]) => cells.some((cell) => parseDateCell(cell))
+    const scores = candidates.map((cells) => (hasDate(cells) ? 0 : countKnownHeaders(cells)))
     const bestScore = Math.max(0, ...scores)
     const firstDateIndex = candidates.findIndex(hasDate)
 

@@ -9,7 +9,7 @@ export const TODAY = '2026-05-20'
 export const getButton = (name: string | RegExp) => screen.getByRole('button', { name })
 
 export const waitUntilClosed = () =>
-    waitFor(() => expect(screen.queryByRole('button', { name: 'Save day' })).toBeNull())
+    waitFor(() => expect(screen.queryByRole('button', { name: 'Save day' })).not.toBeOnTheScreen())
 
 /** Opens today's editor on a new active hike, offline. */
 export async function renderEditor(seedHike?: (account: Account, hikeId: string) => Promise<unknown>) {

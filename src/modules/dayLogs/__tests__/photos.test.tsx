@@ -29,7 +29,7 @@ describe('day log photos', () => {
         await editor.pressButton('Library')
 
         expect(await screen.findByText('Photos · 6 of 6')).toBeOnTheScreen()
-        expect(screen.queryByRole('button', { name: 'Camera' })).toBeNull()
+        expect(screen.queryByRole('button', { name: 'Camera' })).not.toBeOnTheScreen()
     })
 
     it('deletes a removed photo on save', async () => {
