@@ -1,7 +1,7 @@
 from io import BytesIO
 from typing import IO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from blazebook.errors import InvalidFieldsError
 from blazebook.media.storage import PhotoSize
@@ -22,12 +22,16 @@ def decode_image(stream: IO[bytes]) -> Image.Image:
                 raise size_error
             long_edge = LONG_EDGES[PhotoSize.FULL]
             source.draft("RGB", (long_edge, long_edge))
-            image = ImageOps.exif_transpose(source).convert("RGB")
+            image = source.convert("RGB")
+            orientation = source.getexif().get(ExifTags.Base.Orientation)
     except Image.DecompressionBombError as error:
         raise size_error from error
     except (OSError, ValueError, SyntaxError) as error:
         raise InvalidFieldsError({"file": "must be a complete JPEG, PNG or WebP image"}) from error
+    # `exif_transpose` writes any other EXIF tags back, and raises on a malformed one.
     image.info.clear()
+    image.getexif()[ExifTags.Base.Orientation] = orientation
+    ImageOps.exif_transpose(image, in_place=True)
     return image
 
 

@@ -53,6 +53,17 @@ def test_photo_is_rotated_upright(client, photo):
     assert download_image(client, photo).size == (48, 64)
 
 
+def test_photo_with_a_mistyped_exif_tag_is_rotated_upright(client, photo):
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Make: "Camera"})
+    # Relabels the text of Make (0x010F) as XResolution (0x011A), which must be a number.
+    mistyped_exif = exif.tobytes().replace(b"\x01\x0f", b"\x01\x1a")
+
+    upload_photo(client, photo.id, create_image((64, 48), exif=mistyped_exif))
+
+    assert download_image(client, photo).size == (48, 64)
+
+
 @pytest.mark.parametrize("size", ["full", "thumbnail"])
 def test_metadata_is_removed(client, photo, size):
     exif = Image.Exif()
