@@ -1,6 +1,7 @@
 import {
     calculateUpdatedAt,
     type Entity,
+    type EntityRecord,
     PAYLOAD_SCHEMAS,
     type PayloadInput,
     type RecordMetadata,
@@ -15,8 +16,8 @@ export interface RecordWrite<E extends Entity> {
     id: string
     values: PayloadInput<E>
     isDeleted?: boolean
-    /** Writes a new version even if no value changes. */
-    isForced?: boolean
+    /** Writes a version with this timestamp even if no value changes. */
+    forcedUpdatedAt?: string
     /** The version that the user edited, if an editor was opened on it. Defaults to the stored version. */
     baseUpdatedAt?: string | null
 }
@@ -44,15 +45,17 @@ export async function writeRecords<E extends Entity>(
     const storedRecords = await findRecords<Entity>(transaction, entity, ids)
     const now = transaction.getCurrentTime()
 
-    const changes = writes.flatMap(({ id, values, isDeleted = false, isForced, baseUpdatedAt }): LocalChange[] => {
-        const payload = parsePayload(entity, values)
-        const stored = storedRecords.get(id)
-        if (stored && !isForced && isUnchanged({ ...stored }, payload, isDeleted)) return []
-        const storedUpdatedAt = stored?.updatedAt ?? null
-        const updatedAt = calculateUpdatedAt(now, storedUpdatedAt)
-        const op = isDeleted ? 'delete' : 'upsert'
-        return [{ recordId: id, op, payload, updatedAt, baseUpdatedAt: baseUpdatedAt ?? storedUpdatedAt }]
-    })
+    const changes = writes.flatMap(
+        ({ id, values, isDeleted = false, forcedUpdatedAt, baseUpdatedAt }): LocalChange[] => {
+            const payload = parsePayload(entity, values)
+            const stored = storedRecords.get(id)
+            if (stored && !forcedUpdatedAt && isUnchanged({ ...stored }, payload, isDeleted)) return []
+            const storedUpdatedAt = stored?.updatedAt ?? null
+            const updatedAt = forcedUpdatedAt ?? calculateUpdatedAt(now, storedUpdatedAt)
+            const op = isDeleted ? 'delete' : 'upsert'
+            return [{ recordId: id, op, payload, updatedAt, baseUpdatedAt: baseUpdatedAt ?? storedUpdatedAt }]
+        }
+    )
 
     const rows = changes.map(({ recordId, op, payload, updatedAt }) => ({
         ...payload,
@@ -62,6 +65,23 @@ export async function writeRecords<E extends Entity>(
     }))
     await upsertRows(transaction, ENTITY_DEFINITIONS[entity].table, rows)
     await enqueueChanges(transaction, entity, changes)
+}
+
+/**
+ * Writes a new version of each record with the same values. It is 2 ms newer, so that it wins over a version that
+ * the server derived, which is 1 ms newer, and loses to a real edit from another phone.
+ */
+export function rewriteRecords(
+    transaction: Transaction,
+    entity: Entity,
+    records: readonly EntityRecord<Entity>[]
+): Promise<void> {
+    const writes = records.map((record) => ({
+        id: record.id,
+        values: record,
+        forcedUpdatedAt: new Date(Date.parse(record.updatedAt) + 2).toISOString(),
+    }))
+    return writeRecords(transaction, entity, writes)
 }
 
 /** Changes some fields of an existing record, and restores it if it is deleted. */

@@ -5,7 +5,6 @@ import { createSerialQueue } from '@/db/serialQueue'
 import type { SignInValues, SignUpValues } from '@/domain/accountSchemas'
 import { createApiClient, unwrapResponse } from '../api/client'
 import { createSubscribers } from '../subscribers'
-import { applyServerRecords } from '../sync/applyServerRecords'
 import {
     type Account,
     type AccountAdapters,
@@ -14,7 +13,7 @@ import {
     eraseAccountData,
     openAccountDatabase,
 } from './account'
-import { type Authentication, requestSignIn, requestSignUp, revokeToken } from './authentication'
+import { type Authentication, requestSignIn, requestSignUp, revokeToken, storeAccountRecords } from './authentication'
 import { deleteSession, readSession, type StoredSession, writeSession } from './sessionStorage'
 
 export type SignOutReason = 'signedOut' | 'sessionExpired' | 'accountDeleted'
@@ -118,7 +117,7 @@ export function createAccountManager(adapters: AccountAdapters & Partial<Account
             if (getAccount() !== null) throw new Error('Cannot sign in while an account is open')
             const database = await openAccountDatabase(environment, session.userId)
             try {
-                await database.transact((transaction) => applyServerRecords(transaction, records, 'pull'))
+                await database.transact((transaction) => storeAccountRecords(transaction, records))
                 await writeSession(secureStorage, session)
                 await activateAccount(database, session)
             } catch (error) {

@@ -1,7 +1,12 @@
 import { z } from 'zod'
+import type { Transaction } from '@/db/database'
+import { findRecord } from '@/db/readRecords'
+import { writeDeviceSetting } from '@/db/repositories/deviceSettings'
+import { getPrivacy } from '@/db/repositories/profile'
 import type { SignInValues, SignUpValues } from '@/domain/accountSchemas'
 import { createApiClient, unwrapResponse } from '../api/client'
 import { ConnectionError } from '../api/errors'
+import { applyServerRecords } from '../sync/applyServerRecords'
 import type { ServerRecord } from '../sync/protocol'
 import type { AccountEnvironment } from './account'
 import type { StoredSession } from './sessionStorage'
@@ -41,6 +46,15 @@ export async function requestSignUp(environment: AccountEnvironment, values: Sig
 
 export async function requestSignIn(environment: AccountEnvironment, body: SignInValues): Promise<Authentication> {
     return toAuthentication(await unwrapResponse(createApiClient(environment).POST('/auth/signin', { body })))
+}
+
+/** A new database does not know whether sharing was paused, and a sign-in often happens at home, so it pauses. */
+export async function storeAccountRecords(transaction: Transaction, records: ServerRecord[]): Promise<void> {
+    const isNewDatabase = (await findRecord(transaction, 'profile', transaction.userId)) === null
+    await applyServerRecords(transaction, records, 'pull')
+    if (isNewDatabase && (await getPrivacy(transaction)).sharingEnabled) {
+        await writeDeviceSetting(transaction, 'isLocationPaused', true)
+    }
 }
 
 /** Best effort, because signing out works offline. The phone forgets the token either way. */

@@ -35,11 +35,16 @@ export async function runWithStallTimeout<Result>(
         )
     }
 
+    // On iOS, reading the body of a dropped connection can stay pending even after an abort.
+    const abortion = new Promise<never>((_, reject) =>
+        controller.signal.addEventListener('abort', () => reject(new Error('The transfer was aborted')))
+    )
+
     for (const signal of abortSignals) signal?.addEventListener('abort', abort)
     if (abortSignals.some((signal) => signal?.aborted)) abort()
     reportProgress()
     try {
-        return await operation({ signal: controller.signal, reportProgress })
+        return await Promise.race([operation({ signal: controller.signal, reportProgress }), abortion])
     } catch (error) {
         throw new ConnectionError(hasTimedOut ? 'timeout' : 'unreachable', error)
     } finally {

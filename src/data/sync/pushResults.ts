@@ -1,9 +1,10 @@
 import type { Transaction } from '@/db/database'
 import { markPending, markRejected, removeItems } from '@/db/outbox/itemStates'
 import { type OutboxItem, type Rejection, selectOutboxItems } from '@/db/outbox/items'
+import { requestUploads } from '@/db/outbox/uploads'
 import { getRecord } from '@/db/readRecords'
 import { JSON_ARRAY_VALUES } from '@/db/sql'
-import { writeRecords } from '@/db/writeRecords'
+import { rewriteRecords } from '@/db/writeRecords'
 import { applyServerRecords } from './applyServerRecords'
 import { listParentIds } from './batch'
 import type { PushResult } from './protocol'
@@ -63,7 +64,12 @@ async function separateTiedVersions(transaction: Transaction, item: OutboxItem):
     if (item.entity !== 'dayLog') return
     const stored = await getRecord(transaction, 'dayLog', item.recordId)
     if (stored.updatedAt !== item.updatedAt || stored.notes === item.payload.notes || stored.deletedAt !== null) return
-    await writeRecords(transaction, 'dayLog', [{ id: stored.id, values: stored, isForced: true }])
+    await rewriteRecords(transaction, 'dayLog', [stored])
+}
+
+/** The result of a photo whose file is on the server carries the record, because of its `remoteKey`. */
+function isPhotoWithoutFile({ entity, op }: OutboxItem, result: PushResult | undefined): boolean {
+    return entity === 'photo' && op === 'upsert' && result?.status === 'applied' && !result.record?.payload.remoteKey
 }
 
 /** `results` holds one result per item, in order. Returns whether a record changed. */
@@ -75,6 +81,11 @@ export async function applyPushResults(
     const settledItems = items.filter((_, index) => results[index]?.status !== 'rejected')
     await removeItems(transaction, settledItems)
     await storeDeletionReceipts(transaction, settledItems)
+    const photoItems = items.filter((item, index) => isPhotoWithoutFile(item, results[index]))
+    await requestUploads(
+        transaction,
+        photoItems.map(({ recordId }) => recordId)
+    )
 
     for (const [index, item] of items.entries()) {
         const result = results[index]

@@ -16,6 +16,7 @@ export function startSyncScheduler(
     let writeTimer: ReturnType<typeof setTimeout> | undefined
     let retryTimer: ReturnType<typeof setTimeout> | undefined
     let scheduledRetryAt: string | null = null
+    let wasConnected = false
 
     function scheduleRetry(): void {
         const { nextRetryAt } = engine.getStatus()
@@ -35,12 +36,18 @@ export function startSyncScheduler(
         if (isForeground || engine.getStatus().changeCount > 0) void engine.syncNow()
     }
 
+    /** Android also reports each change of signal strength, which must not end a backoff. */
+    function handleConnectivityEvent(isConnected: boolean): void {
+        if (isConnected && !wasConnected) void engine.syncNow()
+        wasConnected = isConnected
+    }
+
     const interval = setInterval(engine.syncDueItems, SYNC_INTERVAL_MS)
     const unsubscribers = [
         engine.subscribe(scheduleRetry),
         engine.subscribeToWrites(scheduleWriteSync),
         appState.subscribe(handleAppStateChange),
-        connectivity.subscribe((isConnected) => isConnected && void engine.syncNow()),
+        connectivity.subscribe(handleConnectivityEvent),
     ]
     void engine.syncNow()
 

@@ -1,4 +1,5 @@
 import type { Reader, Transaction } from '../database'
+import { JSON_ARRAY_VALUES } from '../sql'
 import type { Rejection } from './items'
 
 /** SQL condition for a photo whose file is only on this phone. It matches the index `photosToUpload`. */
@@ -27,6 +28,16 @@ export async function markUploaded(transaction: Transaction, photoId: string, re
         `UPDATE photos SET uploadState = 'uploaded', remoteKey = ?, uploadAttempts = 0, nextUploadAt = NULL
          WHERE id = ?`,
         [remoteKey, photoId]
+    )
+}
+
+/** Queues the files of photos that the server has no file for, such as after it erased them. */
+export async function requestUploads(transaction: Transaction, photoIds: readonly string[]): Promise<void> {
+    if (photoIds.length === 0) return
+    await transaction.run(
+        `UPDATE photos SET remoteKey = NULL, uploadState = IIF(localPath IS NULL, uploadState, 'pending')
+         WHERE uploadState = 'uploaded' AND id IN ${JSON_ARRAY_VALUES}`,
+        [JSON.stringify(photoIds)]
     )
 }
 

@@ -2,6 +2,7 @@ import type { Hike } from '@/domain/records'
 import type { Reader, Transaction } from '../database'
 import { findRecord, selectRecords } from '../readRecords'
 import { updateRecord } from '../writeRecords'
+import { restoreWithDescendants } from './descendants'
 
 /** Returns at most one hike, except between a pull and the push that resolves two concurrent activations. */
 export function listOtherActiveHikes(reader: Reader, hikeId: string): Promise<Hike[]> {
@@ -16,7 +17,7 @@ export async function restoreHike(transaction: Transaction, hikeId: string): Pro
     const hike = await findRecord(transaction, 'hike', hikeId)
     if (!hike?.deletedAt) return
     const isDisplaced = hike.status === 'active' && (await listOtherActiveHikes(transaction, hikeId)).length > 0
-    await updateRecord(transaction, 'hike', hikeId, { status: isDisplaced ? 'planned' : hike.status })
+    await restoreWithDescendants(transaction, 'hike', hikeId, { status: isDisplaced ? 'planned' : hike.status })
 }
 
 /** Activates a planned hike that received a log. If another hike is active, returns it and changes nothing. */

@@ -1,8 +1,9 @@
 import type { CalendarDate } from '@/domain/calendarDate'
 import type { Database, Reader } from '../database'
 import { getRecord } from '../readRecords'
-import { deleteRecords, updateRecord } from '../writeRecords'
+import { deleteRecords } from '../writeRecords'
 import { restoreHike } from './activeHike'
+import { restoreWithDescendants } from './descendants'
 import { deriveMilestones } from './milestones'
 
 export const RESTORE_PERIOD_DAYS = 30
@@ -31,7 +32,7 @@ export function restoreRecord(database: Database, entity: RestorableEntity, id: 
     return database.transact(async (transaction) => {
         if (entity === 'dayLog') await restoreHike(transaction, (await getRecord(transaction, 'dayLog', id)).hikeId)
         if (entity === 'hike') await restoreHike(transaction, id)
-        else await updateRecord(transaction, entity, id, {})
+        else await restoreWithDescendants(transaction, entity, id)
         await deriveMilestones(transaction)
     })
 }

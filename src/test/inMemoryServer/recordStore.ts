@@ -70,7 +70,8 @@ export class RecordStore {
         const stored = this.find(entity, recordId)
         const payload = { ...stored?.payload, ...item.payload }
         const record = { entity, recordId, payload, updatedAt, deletedAt: item.op === 'delete' ? updatedAt : null }
-        if (JSON.stringify(stored) === JSON.stringify(record)) return { status: 'applied' }
+        const appliedResult: PushResult = { status: 'applied', record: payload.remoteKey ? record : null }
+        if (JSON.stringify(stored) === JSON.stringify(record)) return appliedResult
 
         const isNewer = stored === undefined || updatedAt > stored.updatedAt
         if (stored && baseUpdatedAt && baseUpdatedAt !== stored.updatedAt && stored.payload.notes !== payload.notes) {
@@ -79,6 +80,6 @@ export class RecordStore {
         }
         if (!isNewer) return { status: 'superseded', record: stored }
         this.write(record)
-        return { status: 'applied' }
+        return appliedResult
     }
 }

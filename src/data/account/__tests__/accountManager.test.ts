@@ -1,8 +1,9 @@
 import { describe, expect, it, vi } from 'vitest'
 import { selectOutboxItems } from '@/db/outbox/items'
 import { selectRecords } from '@/db/readRecords'
+import { getDeviceSetting } from '@/db/repositories/deviceSettings'
 import { saveDraft } from '@/db/repositories/drafts'
-import { getProfile } from '@/db/repositories/profile'
+import { getProfile, updatePrivacy } from '@/db/repositories/profile'
 import { createId } from '@/domain/ids'
 import { createDayLog, createHike, createTrailGhost } from '@/test/builders'
 import { createErrorResponse, InMemoryServer, TEST_CREDENTIALS } from '@/test/inMemoryServer/inMemoryServer'
@@ -56,6 +57,16 @@ describe('signing up and in', () => {
         server.mode = 'down'
 
         await expect(manager.signIn(TEST_CREDENTIALS)).rejects.toBeInstanceOf(ConnectionError)
+    })
+
+    it('starts with location sharing paused on a new phone', async () => {
+        const device = await createTestDevice()
+        await updatePrivacy(device.database, { sharingEnabled: true })
+        await syncFully(device)
+
+        const { database } = await createTestDevice(device.server)
+
+        expect(await getDeviceSetting(database, 'isLocationPaused')).toBe(true)
     })
 
     it("shows a second account nothing of the first account's unsynced data", async () => {

@@ -4,12 +4,12 @@ import { runWithStallTimeout, type Transfer } from '../stallTimeout'
 beforeEach(() => vi.useFakeTimers())
 afterEach(() => vi.useRealTimers())
 
-/** Starts a transfer that ends only when it is aborted. */
+/** Starts a transfer that never settles, even when it is aborted. */
 function startTransfer(abortSignal?: AbortSignal) {
     let transfer: Transfer | undefined
     const error = runWithStallTimeout([abortSignal], (started) => {
         transfer = started
-        return new Promise((_, reject) => started.signal.addEventListener('abort', reject))
+        return new Promise(() => undefined)
     }).catch((error) => error)
     return { ...(transfer as Transfer), error }
 }

@@ -66,6 +66,15 @@ it('syncs when the connection returns', async () => {
     expect(device.server.records.list('hike')).toHaveLength(1)
 })
 
+it('ignores network events while it stays connected', async () => {
+    for (let count = 0; count < 3; count++) {
+        device.connectivity.setConnected(true)
+        await advanceTime(0)
+    }
+
+    expect(device.server.requests).toHaveLength(1)
+})
+
 it('syncs when the app enters the foreground', async () => {
     device.appState.setForeground(true)
     await advanceTime(0)
