@@ -23,7 +23,8 @@ export function PhotoImage({ photo, size = 'thumbnail', label = '', style }: Pro
             {uri ? (
                 <Image
                     source={{ uri }}
-                    alt={label}
+                    accessible={label !== ''}
+                    accessibilityLabel={label}
                     recyclingKey={photo.id}
                     contentFit="cover"
                     cachePolicy="memory"

@@ -16,6 +16,8 @@ export function Text({ variant = 'body', color = 'text', align, isTabular, style
     const { colors } = useTheme()
     return (
         <NativeText
+            // Unlike View, the native Text does not map aria-live itself.
+            accessibilityLiveRegion={props['aria-live'] === 'off' ? 'none' : props['aria-live']}
             maxFontSizeMultiplier={maxFontScales[variant] ?? 2}
             style={[textStyles[variant], { color: colors[color], textAlign: align }, isTabular && tabularStyle, style]}
             {...props}

@@ -185,12 +185,13 @@ describe('drafts', () => {
         typeText('Name', 'Home loop')
 
         await waitFor(async () =>
-            expect(await findDraft(database, 'hike:new')).toMatchObject({ values: { name: 'Home loop' } })
+            expect(await findDraft(database, 'hike:new')).toMatchObject({ values: { edited: { name: 'Home loop' } } })
         )
     })
 
     it('restores a stored draft', async () => {
-        const values = { ...createFormValues(null, 'mi'), name: 'Home loop' }
+        const initial = createFormValues(null, 'mi')
+        const values = { initial, edited: { ...initial, name: 'Home loop' } }
 
         await renderEditor((database) => saveDraft(database, 'hike:new', { values, photos: [], baseUpdatedAt: null }))
 

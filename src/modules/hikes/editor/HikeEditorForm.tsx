@@ -16,29 +16,30 @@ import { useProfile } from '@/modules/core/session/useProfile'
 import { useToday } from '@/modules/core/session/useToday'
 import { useHikeWrite } from '../hooks/useHikeWrite'
 import { createFormValues, type HikeFormValues } from './formValues'
+import { applyDraft, type HikeDraftValues } from './hikeDraft'
 import type { ParsedHikeForm } from './parseForm'
 import { ScheduleFields } from './ScheduleFields'
 import { SectionFields } from './SectionFields'
 import { TrailFields } from './TrailFields'
 import { useHikeForm } from './useHikeForm'
 
-type Props = { stored: EditableHike | null; restoredDraft: Draft<HikeFormValues> | null; draftKey: string }
+type Props = { stored: EditableHike | null; restoredDraft: Draft<HikeDraftValues> | null; draftKey: string }
 
 export function HikeEditorForm({ stored, restoredDraft, draftKey }: Props) {
     const { t } = useTranslation('hikes')
     const today = useToday()
     const { distanceUnit } = useProfile()
     const [id] = useState(() => stored?.hike.id ?? createId())
-    const [savedValues] = useState(() => createFormValues(stored, distanceUnit))
+    const [savedValues] = useState(() => createFormValues(stored, restoredDraft?.values.edited.unit ?? distanceUnit))
     const [saveError, setSaveError] = useState<unknown>(null)
     const baseUpdatedAt = restoredDraft?.baseUpdatedAt ?? stored?.hike.updatedAt ?? null
 
-    const form = useHikeForm(restoredDraft?.values ?? savedValues, stored, today)
+    const form = useHikeForm(restoredDraft ? applyDraft(savedValues, restoredDraft.values) : savedValues, stored, today)
     const values = useWatch({ control: form.control, compute: (current: HikeFormValues) => current })
     const draft = useDraft({
         key: draftKey,
-        saved: { values: savedValues, photos: [] },
-        current: { values, photos: [], baseUpdatedAt },
+        saved: { values: { edited: savedValues, initial: savedValues }, photos: [] },
+        current: { values: { edited: values, initial: savedValues }, photos: [], baseUpdatedAt },
     })
     const allowRemoval = useUnsavedChangesGuard(draft.hasChanges, draft.close)
     const writeHike = useHikeWrite(id)

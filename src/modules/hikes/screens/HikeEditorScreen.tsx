@@ -5,15 +5,15 @@ import { QueryState } from '@/modules/core/components/QueryState'
 import { Screen } from '@/modules/core/components/Screen'
 import { useEditorSource } from '@/modules/core/editing/useDraft'
 import { MissingHike } from '../components/MissingHike'
-import type { HikeFormValues } from '../editor/formValues'
 import { HikeEditorForm } from '../editor/HikeEditorForm'
+import type { HikeDraftValues } from '../editor/hikeDraft'
 
 export function HikeEditorScreen() {
     const { hikeId } = useLocalSearchParams<{ hikeId?: string }>()
     const draftKey = `hike:${hikeId ?? 'new'}`
     const query = useEditorSource([draftKey], async (database) => ({
         stored: hikeId ? await findEditableHike(database, hikeId) : null,
-        restoredDraft: await findDraft<HikeFormValues>(database, draftKey),
+        restoredDraft: await findDraft<HikeDraftValues>(database, draftKey),
     }))
 
     return (
