@@ -1,3 +1,4 @@
+from threading import BoundedSemaphore
 from typing import IO
 from uuid import UUID
 
@@ -9,11 +10,15 @@ from blazebook.media.storage import get_photo_path, get_remote_key, open_atomica
 from blazebook.sync.changes import EntityName, write_changes
 from blazebook.thread_pool import run_in_thread_pool
 
+# Decoding an image at the pixel limit takes several hundred megabytes.
+ENCODING_SEMAPHORE = BoundedSemaphore(2)
+
 
 def store_photo(account_id: UUID, photo_id: UUID, stream: IO[bytes]) -> str:
     """Store the image of a pushed photo record and return its remote key."""
     # Encoding is slow, so it precedes the account lock.
-    images = run_in_thread_pool(reencode_photo, stream)
+    with ENCODING_SEMAPHORE:
+        images = run_in_thread_pool(reencode_photo, stream)
     remote_key = get_remote_key(photo_id)
 
     with write_changes(account_id) as changes:

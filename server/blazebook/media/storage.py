@@ -56,7 +56,7 @@ def send_photo(photo: Photo, size: PhotoSize) -> Response:
     if photo.remote_key is None or not path.is_file():
         raise NotFoundError(f"photoId ({photo.id}) has no uploaded file")
     response = send_file(path, mimetype="image/jpeg")
-    response.cache_control.private = True
+    response.cache_control.no_store = True
     return response
 
 
