@@ -8,10 +8,10 @@ import flask_migrate
 import pytest
 import time_machine
 from flask.testing import FlaskClient
-from sqlalchemy import event
+from sqlalchemy import delete, event
 
+from blazebook.accounts.models import Account, AccountTombstone
 from blazebook.app import create_app
-from blazebook.database import Base
 from blazebook.extensions import db, limiter
 from dev import services
 from dev.settings import DevSettings
@@ -41,6 +41,8 @@ def settings(tmp_path_factory):
     )
     services.check_redis(settings)
     services.create_database(settings)
+    with services.connect_to_maintenance_database(settings) as connection:
+        connection.execute(f"ALTER DATABASE {name} SET synchronous_commit = off")
     yield settings
     services.drop_database(settings)
     services.delete_redis_keys(settings)
@@ -63,8 +65,9 @@ def app_context(app, settings):
     with app.app_context():
         yield
         db.session.rollback()
-        for table in Base.metadata.sorted_tables:
-            db.session.execute(table.delete())
+        # Every other table cascades from the accounts.
+        db.session.execute(delete(Account))
+        db.session.execute(delete(AccountTombstone))
         db.session.commit()
     shutil.rmtree(settings.media_directory, ignore_errors=True)
 

@@ -125,7 +125,7 @@ def test_privacy_cannot_be_deleted(client, account):
     assert push_one(client, delete_item(build_privacy_item(account), 1))["status"] == "rejected"
 
 
-def test_statement_count_does_not_grow_with_the_batch(client, hike, sql_statements):
+def test_statement_count_does_not_grow_with_the_batch(clock, client, hike, sql_statements):
     def count_statements(item_count):
         items = [build_day_log_item(hike, campName="Camp" if index % 2 else None) for index in range(item_count)]
         sql_statements.clear()
