@@ -50,28 +50,28 @@ def delete_item(item, minutes):
     return edit_item(item, minutes, op="delete")
 
 
-def push(client, *items, since=None):
+def push_items(client, *items, since=None):
     response = client.post("/sync/push", json={"since": since, "items": items})
     assert response.status_code == 200, response.text
     return response.json
 
 
 def push_one(client, item):
-    return push(client, item)["results"][0]
+    return push_items(client, item)["results"][0]
 
 
-def pull(client, since=None, **query):
+def pull_page(client, since=None, **query):
     response = client.get("/sync/pull", query_string={"since": since, **query})
     assert response.status_code == 200, response.text
     return response.json
 
 
 def get_cursor(client):
-    return pull(client)["cursor"]
+    return pull_page(client)["cursor"]
 
 
 def pull_entity(client, entity):
-    return [change for change in pull(client)["changes"] if change["entity"] == entity]
+    return [change for change in pull_page(client)["changes"] if change["entity"] == entity]
 
 
 def pull_record(client, item):

@@ -11,7 +11,7 @@ blueprint = Blueprint("password_reset", __name__, template_folder="templates")
 @blueprint.route("/reset-password/<token>", methods=["GET", "POST"])
 @limiter.limit(ADDRESS_LIMIT)
 def handle_reset_form(token: str) -> tuple[str, int]:
-    """Only a POST uses the link up, because mail scanners open links."""
+    """Only a POST consumes `token`, because mail scanners open links."""
     password = request.form.get("password", "")
     account = lock_account_for_reset(token)
     if account is None:

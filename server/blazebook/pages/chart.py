@@ -9,7 +9,7 @@ from blazebook.resume.statistics import DailyMiles
 
 MIN_COLUMN_COUNT = 10
 BAR_WIDTH_RATIO = 0.76
-# A rest day keeps a sliver of a bar, which tells it from a day without a log.
+# A minimum height distinguishes a day of 0 miles from a day without a log.
 MIN_BAR_HEIGHT = 2.5
 AXIS_WIDTH = 9
 GRIDLINE_STEP = 5

@@ -67,5 +67,5 @@ class Formatter:
         age = self.now - time
         if age < timedelta(minutes=2):
             return "moments ago"
-        # A threshold of 2 keeps "36 hours ago" and "10 days ago", which a worried reader needs, from being rounded.
+        # A threshold of 2 keeps "36 hours ago" and "10 days ago" from being rounded to the next larger unit.
         return format_timedelta(-age, threshold=2, add_direction=True, locale=LOCALE)

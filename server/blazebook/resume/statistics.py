@@ -105,7 +105,7 @@ def calculate_hike_statistics(plan: HikePlan, logs: Sequence[LoggedMiles], today
     remaining_miles = max(plan.planned_miles - total_miles, Decimal(0)) if plan.planned_miles else None
     first_date = min(filter(None, [plan.start_date, days[0].date if days else None]), default=None)
     last_date = get_last_date(plan, days, today)
-    # Today still lies ahead until it has a log.
+    # `today` counts as elapsed only once it has a log.
     last_elapsed_date = today if any(day.date == today for day in days) else today - timedelta(days=1)
 
     projected_finish_date = required_daily_miles = None

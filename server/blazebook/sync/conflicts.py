@@ -109,7 +109,7 @@ MERGE_FUNCTIONS: dict[EntityName, Callable[[Batch, Edit, Any], None]] = {
 
 
 def restore_hikes_of_edited_day_logs(batch: Batch) -> None:
-    """A day log edit restores its deleted hike, unless the same phone went on to delete the hike."""
+    """A day log edit restores its deleted hike, unless the same batch deletes the hike."""
     edited_hike_ids = {
         edit.values["hike_id"]
         for edit in batch.list_edits(EntityName.DAY_LOG)

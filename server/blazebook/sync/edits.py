@@ -28,7 +28,7 @@ class Edit:
     # Whether the edit changed its record or became a conflict copy.
     has_effect: bool = False
 
-    def matches(self, record: SyncedRecord, field_names: Iterable[str]) -> bool:
+    def matches_record(self, record: SyncedRecord, field_names: Iterable[str]) -> bool:
         return (
             self.updated_at == record.updated_at
             and self.deleted_at == record.deleted_at
@@ -36,7 +36,7 @@ class Edit:
         )
 
     def is_replay_of(self, record: SyncedRecord) -> bool:
-        return self.matches(record, self.entity.writable_field_names)
+        return self.matches_record(record, self.entity.writable_field_names)
 
     def is_concurrent_with(self, record: SyncedRecord) -> bool:
         """Return whether the edit was made without knowledge of the stored version."""

@@ -1,4 +1,4 @@
-"""Ends the restore period of deleted records: their notes and photos go, and their tombstones stay."""
+"""Ends the restore period of deleted records: erases their notes and photos, and keeps their tombstones."""
 
 from datetime import datetime
 from uuid import UUID

@@ -46,7 +46,7 @@ def create_result(batch: Batch, outcome: Edit | ApiError) -> PushResult:
     if outcome.error is not None:
         return create_result(batch, outcome.error)
     record = batch.records[outcome.entity.name, outcome.record_id]
-    if outcome.matches(record, outcome.entity.field_names):
+    if outcome.matches_record(record, outcome.entity.field_names):
         return PushResult(status=outcome.status)
     return PushResult(status=outcome.status, record=create_record_change(outcome.entity, record))
 

@@ -4,11 +4,11 @@ from sqlalchemy import delete, select
 from blazebook.accounts.deletion import mark_account_deleted
 from blazebook.accounts.models import Account, AccountTombstone
 from blazebook.accounts.tasks import erase_deleted_accounts
-from blazebook.clock import get_current_time
 from blazebook.database import Base
 from blazebook.extensions import db
 from blazebook.logbook.models import ConflictCopy
 from tests import builders
+from tests.sharing.builders import build_ping_body
 
 
 def read_tables():
@@ -30,14 +30,7 @@ def create_rows_in_every_table(client):
     builders.create_uploaded_photo(account, day_log_id=day_log.id)
 
     own_client = builders.create_client(account)
-    ping = {
-        "lat": 35,
-        "lng": -83,
-        "accuracyM": 5,
-        "recordedAt": get_current_time().isoformat(),
-        "visibility": "tramily",
-    }
-    own_client.post("/pings", json=ping)
+    own_client.post("/pings", json=build_ping_body())
     own_client.post("/share-links", json={"label": "Home"})
     own_client.put(f"/blocks/{builders.create_account().id}")
     own_client.post("/account/export")
@@ -86,7 +79,7 @@ class TestBeforeErasure:
         self.trail_name = account.profile.trail_name
         mark_account_deleted(account.id)
 
-    def test_token_has_stopped(self, client):
+    def test_token_is_revoked(self, client):
         assert client.get("/sync/pull").json["code"] == "account_deleted"
 
     def test_sign_in_is_refused(self, anonymous_client):

@@ -2,7 +2,7 @@ import pytest
 
 from blazebook.accounts.trail_names import get_trail_name_search_key
 from tests.builders import create_account
-from tests.sync_client import get_cursor, pull
+from tests.sync_client import get_cursor, pull_page
 
 
 def change_trail_name(client, trail_name):
@@ -14,7 +14,7 @@ def test_other_phones_pull_a_new_trail_name(client):
 
     change_trail_name(client, "Two Spoons")
 
-    assert [change["payload"]["trailName"] for change in pull(client, cursor)["changes"]] == ["Two Spoons"]
+    assert [change["payload"]["trailName"] for change in pull_page(client, cursor)["changes"]] == ["Two Spoons"]
 
 
 def test_taken_trail_name_is_refused(client):

@@ -10,10 +10,10 @@ from zipfile import ZipFile
 import pytest
 
 from blazebook.accounts.deletion import mark_account_deleted
-from blazebook.clock import get_current_time
 from blazebook.exports import service
 from blazebook.exports.tasks import expire_data_exports
 from tests.builders import create_account, create_day_log, create_hike, create_uploaded_photo
+from tests.sharing.builders import create_ping
 
 
 def request_export(client):
@@ -63,11 +63,7 @@ def test_records_hold_followed_hikers(client):
 
 
 def test_records_hold_pings(client, account):
-    account.privacy.sharing_enabled = True
-    recorded_at = get_current_time().isoformat()
-    client.post(
-        "/pings", json={"lat": 35, "lng": -83, "accuracyM": 5, "recordedAt": recorded_at, "visibility": "broad"}
-    )
+    create_ping(account, lat=35, lng=-83)
 
     assert [(ping["lat"], ping["lng"]) for ping in read_records(client)["locationPing"]] == [(35, -83)]
 
@@ -130,7 +126,7 @@ def test_request_during_a_build_keeps_that_build(account):
     assert service.prepare_export(account.id).id == service.prepare_export(account.id).id
 
 
-def test_archive_survives_a_duplicate_build_that_finishes_later(client, anonymous_client, account, monkeypatch):
+def test_duplicate_build_that_finishes_later_keeps_the_archive(client, anonymous_client, account, monkeypatch):
     export_id = service.prepare_export(account.id).id
 
     def finish_other_build_first(*arguments):

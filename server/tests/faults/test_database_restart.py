@@ -5,7 +5,7 @@ import pytest
 from blazebook.extensions import db
 from blazebook.sync import conflicts
 from dev import services
-from tests.sync_client import build_day_log_item, build_hike_item, pull, pull_entity, push
+from tests.sync_client import build_day_log_item, build_hike_item, pull_entity, pull_page, push_items
 
 
 def terminate_backends(settings):
@@ -40,13 +40,13 @@ def test_interrupted_push_stores_nothing(client, interrupted_response):
 
 
 def test_retry_of_an_interrupted_push_is_applied(client, items, interrupted_response):
-    assert push(client, *items)["results"] == [{"status": "applied"}] * 2
+    assert push_items(client, *items)["results"] == [{"status": "applied"}] * 2
 
 
 def test_first_request_after_a_restart_succeeds(client, settings):
-    expected = pull(client)
+    expected = pull_page(client)
     db.session.commit()
 
     terminate_backends(settings)
 
-    assert pull(client) == expected
+    assert pull_page(client) == expected

@@ -8,7 +8,7 @@ from PIL import ExifTags, Image
 
 from blazebook.media.routes import MAX_PHOTO_BYTES
 from tests.builders import create_account, create_client, create_image, create_photo, create_uploaded_photo
-from tests.sync_client import get_cursor, pull, upload_photo
+from tests.sync_client import get_cursor, pull_page, upload_photo
 
 
 @pytest.fixture
@@ -79,7 +79,7 @@ def test_other_phones_pull_the_remote_key(client, photo):
 
     remote_key = upload_photo(client, photo.id, create_image()).json["remoteKey"]
 
-    assert [change["payload"]["remoteKey"] for change in pull(client, cursor)["changes"]] == [remote_key]
+    assert [change["payload"]["remoteKey"] for change in pull_page(client, cursor)["changes"]] == [remote_key]
 
 
 def test_repeated_upload_keeps_one_file_per_size(client, photo, settings):

@@ -28,9 +28,9 @@ def test_pings_on_both_sides_of_the_antimeridian_span_a_fifth_of_a_degree():
 @pytest.mark.parametrize("longitude", [179.95, -179.95])
 def test_land_is_drawn_on_both_sides_of_the_antimeridian(longitude):
     position = np.array([[longitude, 68.0]])
-    viewport = Viewport.fit(np.array([[-longitude, 68.0]]), *SIZE, padding=0, min_span_kilometers=100)
+    viewport = Viewport.fit_positions(np.array([[-longitude, 68.0]]), *SIZE, padding=0, min_span_kilometers=100)
 
-    [pixel] = shapely.points(viewport.project(position))
+    [pixel] = shapely.points(viewport.project_positions(position))
 
     assert [region.name for region in clip_regions("local", viewport) if region.outline.contains(pixel)] == ["Russia"]
 

@@ -43,7 +43,7 @@ def test_planned_hike_with_logs_is_a_break(account, open_link):
 
 
 @pytest.mark.parametrize(("day_count", "expected"), [(30, "Moss has finished!"), (31, "Moss is getting ready")])
-def test_finished_hike_gives_way_to_a_planned_one_after_30_days(account, open_link, day_count, expected):
+def test_planned_hike_replaces_a_finished_one_after_30_days(account, open_link, day_count, expected):
     create_hike(account, status="completed", end_date=TODAY - timedelta(days=day_count))
     create_hike(account, status="planned")
 

@@ -9,9 +9,9 @@ from tests.sync_client import (
     delete_item,
     edit_item,
     get_timestamp,
-    pull,
+    pull_page,
     pull_record,
-    push,
+    push_items,
     push_one,
 )
 
@@ -22,7 +22,7 @@ def other_client():
 
 
 def test_pull_holds_no_record_of_another_account(day_log, other_client):
-    assert [change["entity"] for change in pull(other_client)["changes"]] == ["profile", "privacy"]
+    assert [change["entity"] for change in pull_page(other_client)["changes"]] == ["profile", "privacy"]
 
 
 @pytest.mark.parametrize("minutes", [-1, 0, 1], ids=["older", "tie", "newer"])
@@ -33,15 +33,15 @@ def test_item_with_the_id_of_another_account_is_rejected_without_the_record(hike
 
 
 def test_record_of_another_account_is_unchanged(client, hike, day_log, other_client):
-    expected = pull(client)
+    expected = pull_page(client)
 
-    push(other_client, edit_item(day_log, 1, notes="Overwritten"), delete_item(hike, 1))
+    push_items(other_client, edit_item(day_log, 1, notes="Overwritten"), delete_item(hike, 1))
 
-    assert pull(client) == expected
+    assert pull_page(client) == expected
 
 
 def test_child_of_the_record_of_another_account_is_rejected(hike, day_log, other_client):
-    response = push(
+    response = push_items(
         other_client,
         build_day_log_item(hike),
         build_item("section", {"hikeId": hike["recordId"], "name": "Georgia", "miles": 78}),
@@ -54,15 +54,15 @@ def test_child_of_the_record_of_another_account_is_rejected(hike, day_log, other
 
 
 def test_privacy_of_another_account_is_unchanged(account, other_client):
-    push(other_client, build_privacy_item(account))
+    push_items(other_client, build_privacy_item(account))
 
     assert account.privacy.profile_visibility == "private"
 
 
 def test_another_account_cannot_occupy_the_id_of_a_milestone(client, other_client):
     milestone = build_item("milestone", {"kind": "miles_100", "achievedAt": get_timestamp()})
-    push(other_client, edit_item(milestone, 1, kind="miles_500"))
+    push_items(other_client, edit_item(milestone, 1, kind="miles_500"))
 
-    push(client, milestone)
+    push_items(client, milestone)
 
     assert pull_record(client, milestone)["payload"]["kind"] == "miles_100"

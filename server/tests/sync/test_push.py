@@ -10,9 +10,9 @@ from tests.sync_client import (
     delete_item,
     edit_item,
     get_cursor,
-    pull,
+    pull_page,
     pull_record,
-    push,
+    push_items,
     push_one,
 )
 
@@ -38,19 +38,21 @@ def test_replay_is_applied_and_changes_nothing(client, day_log):
     cursor = get_cursor(client)
 
     assert push_one(client, day_log) == {"status": "applied"}
-    assert pull(client, cursor)["changes"] == []
+    assert pull_page(client, cursor)["changes"] == []
 
 
 def test_child_may_precede_its_parent_in_a_batch(client):
     hike = build_hike_item()
 
-    assert list_statuses(push(client, build_day_log_item(hike), hike)) == ["applied", "applied"]
+    assert list_statuses(push_items(client, build_day_log_item(hike), hike)) == ["applied", "applied"]
 
 
 def test_rejected_item_blocks_only_its_dependents(client):
     invalid_hike, valid_hike = build_hike_item(name=""), build_hike_item()
 
-    response = push(client, invalid_hike, build_day_log_item(invalid_hike), valid_hike, build_day_log_item(valid_hike))
+    response = push_items(
+        client, invalid_hike, build_day_log_item(invalid_hike), valid_hike, build_day_log_item(valid_hike)
+    )
 
     assert list_statuses(response) == ["rejected", "rejected", "applied", "applied"]
     assert response["results"][1]["error"]["code"] == "missing_parent"
@@ -69,19 +71,19 @@ def test_rejected_item_blocks_only_its_dependents(client):
     ids=["null", "unknown entity", "text payload", "invalid id", "no time zone", "last representable time"],
 )
 def test_malformed_item_fails_alone(client, invalid_item):
-    assert list_statuses(push(client, invalid_item, build_hike_item())) == ["rejected", "applied"]
+    assert list_statuses(push_items(client, invalid_item, build_hike_item())) == ["rejected", "applied"]
 
 
 def test_two_items_for_one_record_apply_in_order(client):
     hike = build_hike_item()
 
-    push(client, hike, edit_item(hike, 1, name="Renamed"))
+    push_items(client, hike, edit_item(hike, 1, name="Renamed"))
 
     assert pull_record(client, hike)["payload"]["name"] == "Renamed"
 
 
 def test_daily_cap_is_not_applied_to_sums(client, hike):
-    response = push(client, build_day_log_item(hike, miles=60), build_day_log_item(hike, miles=60))
+    response = push_items(client, build_day_log_item(hike, miles=60), build_day_log_item(hike, miles=60))
 
     assert list_statuses(response) == ["applied", "applied"]
 
@@ -89,7 +91,7 @@ def test_daily_cap_is_not_applied_to_sums(client, hike):
 def test_date_does_not_pass_through_utc(client, hike):
     day_log = build_day_log_item(hike, date="2026-06-15") | {"updatedAt": "2026-06-15T23:30:00-07:00"}
 
-    push(client, day_log)
+    push_items(client, day_log)
 
     assert pull_record(client, day_log)["payload"]["date"] == "2026-06-15"
 
@@ -98,7 +100,7 @@ def test_date_does_not_pass_through_utc(client, hike):
 def test_text_that_postgresql_cannot_store_is_sanitized(client, hike, notes, expected):
     day_log = build_day_log_item(hike, notes=notes)
 
-    push(client, day_log)
+    push_items(client, day_log)
 
     assert pull_record(client, day_log)["payload"]["notes"] == expected
 
@@ -116,7 +118,7 @@ def test_push_cannot_set_the_trail_name(client, account):
 
 
 def test_unknown_time_zone_is_stored_as_utc(client, account):
-    push(client, build_item("profile", {"bio": "Hello", "timeZone": "GMT+05:30"}, account.id))
+    push_items(client, build_item("profile", {"bio": "Hello", "timeZone": "GMT+05:30"}, account.id))
 
     assert (account.profile.bio, account.profile.time_zone) == ("Hello", "UTC")
 
@@ -129,7 +131,7 @@ def test_statement_count_does_not_grow_with_the_batch(clock, client, hike, sql_s
     def count_statements(item_count):
         items = [build_day_log_item(hike, campName="Camp" if index % 2 else None) for index in range(item_count)]
         sql_statements.clear()
-        push(client, *items)
+        push_items(client, *items)
         return len(sql_statements)
 
     assert count_statements(500) == count_statements(2)
@@ -137,10 +139,10 @@ def test_statement_count_does_not_grow_with_the_batch(clock, client, hike, sql_s
 
 def test_commit_signal_names_a_completed_hike(client):
     hike = build_hike_item(status="active")
-    push(client, hike)
+    push_items(client, hike)
     notifications = []
 
     with records_committed.connected_to(lambda _account_id, **details: notifications.append(details)):
-        push(client, edit_item(hike, 1, status="completed"))
+        push_items(client, edit_item(hike, 1, status="completed"))
 
     assert [str(hike_id) for hike_id in notifications[0]["completed_hike_ids"]] == [hike["recordId"]]

@@ -4,7 +4,7 @@ import json
 import pytest
 
 from blazebook.sync.routes import MAX_PUSH_BYTES
-from tests.sync_client import build_day_log_item, build_hike_item, pull_entity, push
+from tests.sync_client import build_day_log_item, build_hike_item, pull_entity, push_items
 
 
 def post_body(client, data, encoding="gzip", content_type="application/json"):
@@ -63,6 +63,6 @@ def test_push_of_501_items_is_refused_whole(client):
 
 @pytest.mark.parametrize(("accepted", "expected"), [("gzip", "gzip"), ("gzip, deflate, br", "br")])
 def test_pull_uses_the_best_accepted_compression(client, hike, accepted, expected):
-    push(client, build_day_log_item(hike))
+    push_items(client, build_day_log_item(hike))
 
     assert client.get("/sync/pull", headers={"Accept-Encoding": accepted}).content_encoding == expected

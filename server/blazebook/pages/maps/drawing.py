@@ -83,7 +83,7 @@ def format_outlines(regions: list[Region]) -> str:
 
 
 def select_dots(route: Points) -> dict[int, Pixel]:
-    """Return, by index, the earlier positions of `route` (newest first) that are far enough apart to be told apart."""
+    """Return, by index, the earlier positions of `route` (newest first) that are `MIN_DOT_DISTANCE` apart."""
     pixels: list[Pixel] = [(x, y) for x, y in np.rint(route).astype(int).tolist()]
     dots, previous = {}, pixels[0]
     for index, pixel in enumerate(pixels):
@@ -107,7 +107,7 @@ def draw_locator(viewport: Viewport, latest_position: Points, route: Points) -> 
     right, bottom = viewport.width - size - CONTROL_MARGIN, viewport.height - size - CONTROL_MARGIN
     corners = [(right, bottom), (CONTROL_MARGIN, CONTROL_MARGIN), (right, CONTROL_MARGIN)]
     x, y = max(corners, key=lambda corner: np.abs(route - np.array(corner) - size / 2).max(axis=1).min())
-    inset = Viewport.fit(latest_position, size, size, 0, LOCATOR_SPAN_KILOMETERS)
+    inset = Viewport.fit_positions(latest_position, size, size, 0, LOCATOR_SPAN_KILOMETERS)
     return Locator(x, y, size, format_outlines(clip_regions(select_layer(inset), inset)))
 
 
@@ -135,8 +135,8 @@ def draw_map(
 ) -> MapDrawing:
     """Draw `waypoints`, newest first, on a map of `size` pixels."""
     points = np.array([(waypoint.longitude, waypoint.latitude) for waypoint in waypoints], dtype=np.float64)
-    viewport = Viewport.fit(points, *size, ROUTE_PADDING, MIN_SPAN_KILOMETERS)
-    route = viewport.project(points)
+    viewport = Viewport.fit_positions(points, *size, ROUTE_PADDING, MIN_SPAN_KILOMETERS)
+    route = viewport.project_positions(points)
     x, y = round(route[0, 0]), round(route[0, 1])
     regions = clip_regions(select_layer(viewport), viewport)
     shows_counties = viewport.kilometers_per_pixel < MAX_COUNTY_KILOMETERS_PER_PIXEL

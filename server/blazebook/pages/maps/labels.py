@@ -43,7 +43,7 @@ class LabelLayout:
         self.occupied = list(reserved)
         shapely.prepare(route)
 
-    def reserve(self, x: float, y: float, width: float) -> bool:
+    def reserve_text_box(self, x: float, y: float, width: float) -> bool:
         """Reserve one line of text centered on (`x`, `y`), and return whether that space was free."""
         left, top, right, bottom = x - width / 2, y - LINE_HEIGHT / 2, x + width / 2, y + LINE_HEIGHT / 2
         if min(left, top, self.viewport.width - right, self.viewport.height - bottom) < EDGE_MARGIN:
@@ -63,12 +63,12 @@ class LabelLayout:
         width = len(text) * POINT_CHARACTER_WIDTH
         for anchor, x_sign, y_sign in POINT_TEXT_PLACEMENTS:
             text_x, text_y = x + x_sign * gap, y + y_sign * (gap + LINE_HEIGHT / 2 - 2)
-            if self.reserve(text_x + x_sign * width / 2, text_y, width):
+            if self.reserve_text_box(text_x + x_sign * width / 2, text_y, width):
                 return Label(text, round(text_x), round(text_y), anchor, (round(x), round(y)))
         return None
 
     def place_town(self, town: Town, gap: int = TOWN_TEXT_GAP) -> Label | None:
-        x, y = self.viewport.project(np.array([[town.longitude, town.latitude]]))[0].tolist()
+        x, y = self.viewport.project_positions(np.array([[town.longitude, town.latitude]]))[0].tolist()
         return self.place_point(town.name, x, y, gap)
 
     def place_region(self, region: Region) -> Label | None:
@@ -82,7 +82,7 @@ class LabelLayout:
             xs, ys = xs[is_inside], ys[is_inside]
         centroid = region.outline.centroid
         for index in np.argsort(np.hypot(xs - centroid.x, ys - centroid.y)):
-            if self.reserve(float(xs[index]), float(ys[index]), width):
+            if self.reserve_text_box(float(xs[index]), float(ys[index]), width):
                 return Label(region.name, round(xs[index]), round(ys[index]))
         return None
 

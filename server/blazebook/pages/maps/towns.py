@@ -80,7 +80,7 @@ def list_prominent_towns(viewport: Viewport) -> list[Town]:
     indexes = towns.find_in_band(south, north)
     longitudes = wrap_longitudes(towns.longitudes[indexes], viewport.center_longitude)
     indexes = indexes[(longitudes > west) & (longitudes < east)][:MAX_CANDIDATE_COUNT]
-    pixels = viewport.project(np.column_stack([towns.longitudes[indexes], towns.latitudes[indexes]]))
+    pixels = viewport.project_positions(np.column_stack([towns.longitudes[indexes], towns.latitudes[indexes]]))
     columns, rows = (pixels // LABEL_CELL_PIXELS).T
     _, first_in_cell = np.unique(rows * viewport.width + columns, return_index=True)
     return [towns.get_town(index) for index in indexes[np.sort(first_in_cell)]]

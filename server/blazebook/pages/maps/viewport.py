@@ -43,7 +43,9 @@ class Viewport:
     pixels_per_degree: float
 
     @classmethod
-    def fit(cls, positions: Points, width: int, height: int, padding: int, min_span_kilometers: float) -> Self:
+    def fit_positions(
+        cls, positions: Points, width: int, height: int, padding: int, min_span_kilometers: float
+    ) -> Self:
         """Return the viewport that shows all `positions` at least `padding` pixels from its edges."""
         west, east = find_longitude_range(positions[:, 0])
         south, north = float(positions[:, 1].min()), float(positions[:, 1].max())
@@ -79,6 +81,6 @@ class Viewport:
         offsets: Points = positions - (self.center_longitude, self.center_latitude)
         return offsets * (self.pixels_per_longitude, -self.pixels_per_degree) + (self.width / 2, self.height / 2)
 
-    def project(self, positions: Points) -> Points:
+    def project_positions(self, positions: Points) -> Points:
         longitudes = wrap_longitudes(positions[:, 0], self.center_longitude)
         return self.project_outline(np.column_stack([longitudes, positions[:, 1]]))

@@ -1,4 +1,4 @@
-// Keeps an open page current. Only the sections that changed are replaced, and never under the reader's eyes.
+// Keeps an open page current. Only the sections that changed are replaced, unless they are in use.
 
 const REFRESH_INTERVAL_MS = 60_000
 const REVOKED_STATUS_CODES = [404, 410]
