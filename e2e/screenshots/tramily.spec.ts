@@ -35,7 +35,11 @@ test('map and dashboard with demo data', async ({ openDevice }) => {
     const device = await openDevice({ permissions: ['geolocation'] })
     const { page } = device
     await signIn(page, DEMO_HIKER)
-    await openTab(page, 'Map')
+    await openSharingPanel(page)
+    await expect(page.getByRole('switch', { name: 'Pause' })).toBeChecked()
+    await captureScreen(page, 'sharing-paused')
+    await page.getByRole('switch', { name: 'Pause' }).click()
+    await closeSheet(page)
     await captureWithText(page, /hikers on the map/, 'map-full')
     await selectOption(page, 'Tramily')
     await captureScreen(page, 'map-tramily')

@@ -1,7 +1,8 @@
 import * as Location from 'expo-location'
-import { Linking } from 'react-native'
+import { Linking, Platform } from 'react-native'
 import type { LocationAccess, LocationAdapter } from '../location'
 
+const ANDROID_LOCATION_SETTINGS_ACTION = 'android.settings.LOCATION_SOURCE_SETTINGS'
 const MAX_CACHED_POSITION_AGE_MS = 60_000
 /** Reported when the platform gives no accuracy. */
 const UNKNOWN_ACCURACY_M = 100
@@ -24,7 +25,12 @@ async function resolveAccess(permission: Location.LocationPermissionResponse): P
 export const location: LocationAdapter = {
     getAccess: async () => resolveAccess(await Location.getForegroundPermissionsAsync()),
     requestAccess: async () => resolveAccess(await Location.requestForegroundPermissionsAsync()),
-    openSettings: () => Linking.openSettings(),
+
+    async openSettings() {
+        // The app's own settings page has no switch for the location service, and iOS offers no link to one.
+        const isServiceScreenNeeded = Platform.OS === 'android' && !(await Location.hasServicesEnabledAsync())
+        await (isServiceScreenNeeded ? Linking.sendIntent(ANDROID_LOCATION_SETTINGS_ACTION) : Linking.openSettings())
+    },
 
     async watchPosition(listener) {
         let isFirstUpdate = true

@@ -1,4 +1,5 @@
 import * as Location from 'expo-location'
+import { Linking, Platform } from 'react-native'
 import { location } from '../location'
 
 jest.mock('expo-location', () => ({
@@ -39,6 +40,22 @@ it('requests the foreground permission', async () => {
     jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValue(true)
 
     expect(await location.requestAccess()).toBe('granted')
+})
+
+it('opens the settings of the app while the location service is on', async () => {
+    jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValue(true)
+
+    await location.openSettings()
+
+    expect(Linking.openSettings).toHaveBeenCalled()
+})
+
+it('opens the settings of the location service, where the platform can, while it is off', async () => {
+    jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValue(false)
+
+    await location.openSettings()
+
+    expect(Platform.select({ android: Linking.sendIntent, ios: Linking.openSettings })).toHaveBeenCalled()
 })
 
 it('asks for GPS accuracy', async () => {
