@@ -1,11 +1,11 @@
 """Reads a hiker's resume and progress. Callers check `visibility.py` first."""
 
 from dataclasses import dataclass
-from datetime import date, datetime
+from datetime import date, datetime, time
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import func, or_, select
+from sqlalchemy import case, func, or_, select
 
 from blazebook.extensions import db
 from blazebook.logbook.models import DayLog, Hike, HikeDirection, HikeStatus, Milestone, MilestoneKind, Section
@@ -78,18 +78,28 @@ def list_hikes(owner_id: UUID) -> list[HikeSummary]:
 
 
 def list_milestones(owner_id: UUID) -> list[MilestoneSummary]:
-    """Return the owner's milestones, newest first. Only mileage milestones outlive their hike or section."""
+    """Return the owner's milestones, newest first.
+
+    A mileage milestone is permanent. A completion is hidden while its hike or section is reopened or deleted.
+    """
+    is_hike_completion = Milestone.kind == MilestoneKind.HIKE_COMPLETED
+    # A milestone is recorded once, so it predates the end of a hike that was reopened and completed again.
+    hike_end_time = func.timezone("UTC", Hike.end_date + time(12))
+    achieved_at = func.coalesce(case((is_hike_completion, hike_end_time)), Milestone.achieved_at)
     statement = (
-        select(Milestone.kind, Milestone.achieved_at, Hike.id, Hike.name, Section.name)
+        select(Milestone.kind, achieved_at, Hike.id, Hike.name, Section.name)
         .outerjoin(Section, (Section.id == Milestone.section_id) & Section.deleted_at.is_(None))
         .outerjoin(Hike, (Hike.id == func.coalesce(Milestone.hike_id, Section.hike_id)) & Hike.deleted_at.is_(None))
         .where(
             Milestone.owner_id == owner_id,
             Milestone.deleted_at.is_(None),
-            or_(Milestone.kind.in_(MILESTONE_THRESHOLDS), Hike.id.is_not(None)),
-            or_(Milestone.kind != MilestoneKind.SECTION_COMPLETED, Section.id.is_not(None)),
+            or_(
+                Milestone.kind.in_(MILESTONE_THRESHOLDS),
+                is_hike_completion & (Hike.status == HikeStatus.COMPLETED),
+                (Milestone.kind == MilestoneKind.SECTION_COMPLETED) & Section.completed & Hike.id.is_not(None),
+            ),
         )
-        .order_by(Milestone.achieved_at.desc(), Milestone.kind, Section.sort_index.desc())
+        .order_by(achieved_at.desc(), Milestone.kind, Section.sort_index.desc())
     )
     return [MilestoneSummary(*row) for row in db.session.execute(statement)]
 

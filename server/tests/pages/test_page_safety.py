@@ -15,7 +15,7 @@ def open_page(account, anonymous_client):
     account.profile.trail_name = account.profile.bio = account.profile.status_message = MARKUP
     account.privacy.profile_visibility, account.privacy.location_visibility = "public", "broad"
     hike = create_hike(account, name=MARKUP, trail_name=f"Appalachian Trail {MARKUP}")
-    section = create_section(hike, name=MARKUP)
+    section = create_section(hike, name=MARKUP, completed=True)
     create_milestone(account, kind="section_completed", hike_id=hike.id, section_id=section.id)
     create_ping(account, lat=36.634, lng=-81.784)
     photo = create_uploaded_photo(

@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import UTC, date, datetime
 from decimal import Decimal
 
 from blazebook.clock import get_current_time
@@ -39,7 +39,7 @@ def test_hikes_are_ordered_by_start_with_undated_ones_last(account):
 
 
 def test_section_milestone_names_its_section_and_hike(account):
-    section = create_section(create_hike(account, name="AT"), name="Georgia")
+    section = create_section(create_hike(account, name="AT"), name="Georgia", completed=True)
     create_milestone(account, kind="section_completed", hike_id=section.hike_id, section_id=section.id)
 
     [milestone] = get_resume(account.id).milestones
@@ -48,11 +48,34 @@ def test_section_milestone_names_its_section_and_hike(account):
 
 
 def test_only_mileage_milestones_outlive_a_deleted_hike(account):
-    hike = create_hike(account, deleted_at=get_current_time())
+    hike = create_hike(account, status="completed", deleted_at=get_current_time())
+    section = create_section(hike, completed=True)
     create_milestone(account, kind="miles_100", hike_id=hike.id)
     create_milestone(account, kind="hike_completed", hike_id=hike.id)
-    create_milestone(account, kind="section_completed", hike_id=hike.id, section_id=create_section(hike).id)
+    create_milestone(account, kind="section_completed", hike_id=hike.id, section_id=section.id)
 
     [milestone] = get_resume(account.id).milestones
 
     assert (milestone.kind, milestone.hike_name) == ("miles_100", None)
+
+
+def test_completion_of_a_reopened_hike_is_hidden(account):
+    create_milestone(account, kind="hike_completed", hike_id=create_hike(account, status="active").id)
+
+    assert get_resume(account.id).milestones == []
+
+
+def test_completion_of_a_reopened_section_is_hidden(account):
+    section = create_section(create_hike(account), completed=False)
+    create_milestone(account, kind="section_completed", hike_id=section.hike_id, section_id=section.id)
+
+    assert get_resume(account.id).milestones == []
+
+
+def test_completion_of_a_hike_has_the_end_date_of_the_hike(account):
+    hike = create_hike(account, status="completed", end_date=date(2025, 9, 20))
+    create_milestone(account, kind="hike_completed", hike_id=hike.id)
+
+    [milestone] = get_resume(account.id).milestones
+
+    assert milestone.achieved_at == datetime(2025, 9, 20, 12, tzinfo=UTC)
