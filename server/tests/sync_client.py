@@ -56,7 +56,7 @@ def push_items(client, *items, since=None):
     return response.json
 
 
-def push_one(client, item):
+def push_item(client, item):
     return push_items(client, item)["results"][0]
 
 

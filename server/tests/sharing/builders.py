@@ -9,7 +9,7 @@ from blazebook.locations.models import LocationPing
 from blazebook.share_links.models import ShareLink
 from blazebook.social.models import Follow
 from tests.builders import create_account, create_client
-from tests.sync_client import build_hike_item, build_item, push_one
+from tests.sync_client import build_hike_item, build_item, push_item
 
 PUBLIC = {"profile_visibility": "public", "location_visibility": "broad", "sharing_enabled": True}
 PRIVATE = {"profile_visibility": "private", "location_visibility": "tramily", "sharing_enabled": True}
@@ -65,7 +65,7 @@ def list_trail_names(client, path, **query):
 def push_edit(client, item):
     """Push `item` with a timestamp that beats the stored row."""
     updated_at = (get_current_time() + timedelta(seconds=1)).isoformat(timespec="milliseconds")
-    assert push_one(client, item | {"updatedAt": updated_at})["status"] == "applied"
+    assert push_item(client, item | {"updatedAt": updated_at})["status"] == "applied"
 
 
 def push_privacy(account, **fields):

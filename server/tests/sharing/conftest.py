@@ -16,12 +16,12 @@ def connect_socket(app):
     """Open a socket as `account`, and return a function that lists the events received since its last call."""
     sockets = []
 
-    def connect(account, token=None):
+    def open_socket(account, token=None):
         socket = socketio.test_client(app, auth={"token": token or start_auth_session(account)})
         assert socket.is_connected()
         sockets.append(socket)
         return lambda: [event["args"][0] for event in socket.get_received()]
 
-    yield connect
+    yield open_socket
     for socket in sockets:
         socket.disconnect()

@@ -7,7 +7,7 @@ import pytest
 from bs4 import BeautifulSoup
 
 from tests.builders import create_client
-from tests.sharing import visibility_scene as data
+from tests.sharing import visibility_scenario as data
 from tests.sharing.builders import PRIVATE, PUBLIC, build_ping_body, push_hike
 
 SETTINGS = {"public": PUBLIC, "private": PRIVATE, "sharing off": PUBLIC | {"sharing_enabled": False}}
@@ -104,9 +104,9 @@ def is_allowed(viewer_kind, column, settings_name):
     return settings_name in TABLE[viewer_kind][COLUMNS.index(column)]
 
 
-def is_revealed(scene, route, marker):
-    token = scene.link and scene.link.token
-    response = scene.client.get(route.path.format(owner=scene.owner.id, token=token, photo=marker))
+def is_revealed(scenario, route, marker):
+    token = scenario.link and scenario.link.token
+    response = scenario.client.get(route.path.format(owner=scenario.owner.id, token=token, photo=marker))
     assert response.status_code in (200, 404, 410)
     if response.mimetype == "image/jpeg":
         return True
@@ -130,21 +130,21 @@ def is_revealed(scene, route, marker):
     ],
 )
 def test_route_reveals_exactly_what_the_table_allows(route, viewer_kind, add_data, settings_name):
-    scene = data.create_scene(viewer_kind, SETTINGS[settings_name])
-    marker = add_data(scene.owner)
+    scenario = data.create_scenario(viewer_kind, SETTINGS[settings_name])
+    marker = add_data(scenario.owner)
     is_listed = viewer_kind in (route.listing_viewers or route.viewers)
     is_located = not route.requires_ping or is_allowed(viewer_kind, "broad pings", settings_name)
 
     expected = is_listed and is_located and is_allowed(viewer_kind, COLUMNS_BY_DATA[add_data], settings_name)
-    assert is_revealed(scene, route, marker) == expected
+    assert is_revealed(scenario, route, marker) == expected
 
 
 @pytest.mark.parametrize("settings_name", SETTINGS)
 @pytest.mark.parametrize("viewer_kind", list(TABLE)[1:])
 def test_no_route_reveals_forbidden_data_that_it_is_not_meant_to_carry(viewer_kind, settings_name):
-    scene = data.create_scene(viewer_kind, SETTINGS[settings_name])
+    scenario = data.create_scenario(viewer_kind, SETTINGS[settings_name])
     forbidden_markers = [
-        add_data(scene.owner)
+        add_data(scenario.owner)
         for add_data, column in COLUMNS_BY_DATA.items()
         if not is_allowed(viewer_kind, column, settings_name)
     ]
@@ -154,7 +154,7 @@ def test_no_route_reveals_forbidden_data_that_it_is_not_meant_to_carry(viewer_ki
         for route in ROUTES
         if viewer_kind in route.viewers and "{photo}" not in route.path
         for marker in forbidden_markers
-        if is_revealed(scene, route, marker)
+        if is_revealed(scenario, route, marker)
     ]
     assert leaks == []
 
@@ -170,9 +170,9 @@ SOCKET_ACTIONS = {
 @pytest.mark.parametrize("column", SOCKET_ACTIONS)
 @pytest.mark.parametrize("viewer_kind", HIKERS[1:])
 def test_socket_event_reaches_exactly_the_allowed_viewers(connect_socket, viewer_kind, column, settings_name):
-    scene = data.create_scene(viewer_kind, SETTINGS[settings_name])
-    list_events = connect_socket(scene.viewer)
+    scenario = data.create_scenario(viewer_kind, SETTINGS[settings_name])
+    list_events = connect_socket(scenario.viewer)
 
-    SOCKET_ACTIONS[column](create_client(scene.owner))
+    SOCKET_ACTIONS[column](create_client(scenario.owner))
 
     assert bool(list_events()) == (viewer_kind in CONNECTED and is_allowed(viewer_kind, column, settings_name))

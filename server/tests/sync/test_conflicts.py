@@ -12,8 +12,8 @@ from tests.sync_client import (
     get_timestamp,
     pull_entity,
     pull_record,
+    push_item,
     push_items,
-    push_one,
 )
 
 
@@ -29,7 +29,7 @@ def get_notes(client, day_log):
 def test_edit_that_is_not_newer_is_superseded_by_the_stored_record(client, hike, minutes):
     push_items(client, edit_item(hike, 2, name="Stored"))
 
-    result = push_one(client, edit_item(hike, minutes, name="Incoming"))
+    result = push_item(client, edit_item(hike, minutes, name="Incoming"))
 
     assert (result["status"], result["record"]["payload"]["name"]) == ("superseded", "Stored")
 
@@ -133,7 +133,7 @@ def test_milestone_recorded_by_two_phones_exists_once(client):
 def test_older_of_two_active_hikes_returns_to_planned(client):
     push_items(client, edit_item(build_hike_item(), 2, status="active"))
 
-    record = push_one(client, edit_item(build_hike_item(), 1, status="active"))["record"]
+    record = push_item(client, edit_item(build_hike_item(), 1, status="active"))["record"]
 
     assert (record["payload"]["status"], record["updatedAt"]) == ("planned", get_timestamp(1, milliseconds=1))
 
@@ -141,7 +141,7 @@ def test_older_of_two_active_hikes_returns_to_planned(client):
 def test_deleted_hike_does_not_count_as_active(client):
     push_items(client, delete_item(build_hike_item(status="active"), 2))
 
-    assert push_one(client, build_hike_item(status="active")) == {"status": "applied"}
+    assert push_item(client, build_hike_item(status="active")) == {"status": "applied"}
 
 
 @pytest.mark.parametrize("arrival_order", [1, -1], ids=["older first", "newer first"])
@@ -150,7 +150,7 @@ def test_concurrent_privacy_edits_keep_the_stricter_value_of_each_field(client, 
     push_items(client, privacy)
     edits = [edit_item(privacy, 1, sharingEnabled=False), edit_item(privacy, 2, profileVisibility="private")]
 
-    results = [push_one(client, item) for item in edits[::arrival_order]]
+    results = [push_item(client, item) for item in edits[::arrival_order]]
 
     expected = {"profileVisibility": "private", "locationVisibility": "broad", "sharingEnabled": False}
     assert results[1]["record"]["payload"] == pull_record(client, privacy)["payload"] == expected

@@ -11,8 +11,8 @@ from tests.sync_client import (
     get_timestamp,
     pull_page,
     pull_record,
+    push_item,
     push_items,
-    push_one,
 )
 
 
@@ -27,7 +27,7 @@ def test_pull_holds_no_record_of_another_account(day_log, other_client):
 
 @pytest.mark.parametrize("minutes", [-1, 0, 1], ids=["older", "tie", "newer"])
 def test_item_with_the_id_of_another_account_is_rejected_without_the_record(hike, other_client, minutes):
-    result = push_one(other_client, edit_item(hike, minutes, name="Overwritten"))
+    result = push_item(other_client, edit_item(hike, minutes, name="Overwritten"))
 
     assert (result["status"], result.get("record")) == ("rejected", None)
 

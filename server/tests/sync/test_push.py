@@ -12,8 +12,8 @@ from tests.sync_client import (
     get_cursor,
     pull_page,
     pull_record,
+    push_item,
     push_items,
-    push_one,
 )
 
 
@@ -31,13 +31,13 @@ def test_pull_returns_a_pushed_record(client, day_log):
 
 
 def test_result_omits_a_record_that_equals_the_item(client):
-    assert push_one(client, build_hike_item()) == {"status": "applied"}
+    assert push_item(client, build_hike_item()) == {"status": "applied"}
 
 
 def test_replay_is_applied_and_changes_nothing(client, day_log):
     cursor = get_cursor(client)
 
-    assert push_one(client, day_log) == {"status": "applied"}
+    assert push_item(client, day_log) == {"status": "applied"}
     assert pull_page(client, cursor)["changes"] == []
 
 
@@ -106,13 +106,13 @@ def test_text_that_postgresql_cannot_store_is_sanitized(client, hike, notes, exp
 
 
 def test_push_cannot_set_the_remote_key(client):
-    result = push_one(client, build_photo_item(remoteKey="other.jpg"))
+    result = push_item(client, build_photo_item(remoteKey="other.jpg"))
 
     assert "remoteKey" not in result["record"]["payload"]
 
 
 def test_push_cannot_set_the_trail_name(client, account):
-    result = push_one(client, build_item("profile", {"trailName": "Other"}, account.id))
+    result = push_item(client, build_item("profile", {"trailName": "Other"}, account.id))
 
     assert result["record"]["payload"]["trailName"] == account.profile.trail_name != "Other"
 
@@ -124,7 +124,7 @@ def test_unknown_time_zone_is_stored_as_utc(client, account):
 
 
 def test_privacy_cannot_be_deleted(client, account):
-    assert push_one(client, delete_item(build_privacy_item(account), 1))["status"] == "rejected"
+    assert push_item(client, delete_item(build_privacy_item(account), 1))["status"] == "rejected"
 
 
 def test_statement_count_does_not_grow_with_the_batch(clock, client, hike, sql_statements):

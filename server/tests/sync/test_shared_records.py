@@ -8,7 +8,7 @@ import pytest
 
 from blazebook.sync.entities import ENTITIES
 from tests import builders
-from tests.sync_client import build_item, push_one
+from tests.sync_client import build_item, push_item
 
 CASES = json.loads((Path(__file__).parents[3] / "fixtures" / "records.json").read_text(encoding="utf-8"))
 
@@ -23,7 +23,7 @@ def parent_records(account):
 
 def push_case(client, account, case):
     record_id = account.id if ENTITIES[case["entity"]].is_singleton else None
-    return push_one(client, build_item(case["entity"], case["payload"], record_id))
+    return push_item(client, build_item(case["entity"], case["payload"], record_id))
 
 
 @pytest.mark.parametrize("case", CASES["valid"], ids=lambda case: case["description"])

@@ -17,21 +17,21 @@ LATITUDE = 36.12345
 
 
 @dataclass
-class Scene:
+class Scenario:
     owner: Any
     client: Any
     viewer: Any = None
     link: Any = None
 
 
-def create_scene(viewer_kind, privacy):
+def create_scenario(viewer_kind, privacy):
     owner = builders.create_account(TRAIL_NAME, **privacy)
     if viewer_kind == "owner":
-        return Scene(owner, builders.create_client(owner), viewer=owner)
+        return Scenario(owner, builders.create_client(owner), viewer=owner)
     if viewer_kind == "anonymous":
-        return Scene(owner, current_app.test_client())
+        return Scenario(owner, current_app.test_client())
     if viewer_kind.endswith("link"):
-        return Scene(owner, current_app.test_client(), link=_create_link(viewer_kind, owner))
+        return Scenario(owner, current_app.test_client(), link=_create_link(viewer_kind, owner))
 
     viewer = builders.create_account()
     if viewer_kind in ("tramily", "blocked"):
@@ -43,7 +43,7 @@ def create_scene(viewer_kind, privacy):
         create_follow(owner, viewer)
     if viewer_kind == "blocked":
         builders.create_client(owner).put(f"/blocks/{viewer.id}")
-    return Scene(owner, builders.create_client(viewer), viewer=viewer)
+    return Scenario(owner, builders.create_client(viewer), viewer=viewer)
 
 
 def _create_link(viewer_kind, owner):
