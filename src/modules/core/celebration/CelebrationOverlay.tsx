@@ -9,6 +9,7 @@ import { Notice } from '../components/Notice'
 import { Overlay } from '../components/Overlay'
 import { Reveal } from '../components/Reveal'
 import { Ridges } from '../components/Ridges'
+import { useIsLargeText } from '../hooks/useIsLargeText'
 import { useTheme } from '../theme/ThemeProvider'
 import type { Achievement } from './achievement'
 import { HikeCelebration } from './HikeCelebration'
@@ -20,6 +21,15 @@ export function CelebrationOverlay({ achievement, onClose }: Props) {
     const { t } = useTranslation()
     const { colors } = useTheme()
     const insets = useSafeAreaInsets()
+    const isLargeText = useIsLargeText()
+    const pauseNotice = achievement.type === 'hike' && achievement.didPauseLocationSharing && (
+        <Notice
+            tone="accent"
+            icon="pause-circle-outline"
+            title={t('celebration.hike.pausedTitle')}
+            message={t('celebration.hike.pausedMessage')}
+        />
+    )
     const screenStyle = { backgroundColor: colors.hero, paddingTop: insets.top, paddingBottom: insets.bottom }
 
     return (
@@ -38,17 +48,11 @@ export function CelebrationOverlay({ achievement, onClose }: Props) {
                         ) : (
                             <MileageCelebration {...achievement} />
                         )}
+                        {isLargeText && pauseNotice}
                     </Reveal>
                 </ScrollView>
                 <View style={styles.footer}>
-                    {achievement.type === 'hike' && achievement.didPauseLocationSharing && (
-                        <Notice
-                            tone="accent"
-                            icon="pause-circle-outline"
-                            title={t('celebration.hike.pausedTitle')}
-                            message={t('celebration.hike.pausedMessage')}
-                        />
-                    )}
+                    {!isLargeText && pauseNotice}
                     <Button variant="hero" label={t(`celebration.${achievement.type}.close`)} onPress={onClose} />
                 </View>
             </Reveal>
@@ -59,7 +63,7 @@ export function CelebrationOverlay({ achievement, onClose }: Props) {
 const styles = StyleSheet.create({
     screen: { flex: 1 },
     scrollContent: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
-    content: { width: '100%', maxWidth: 340 },
+    content: { width: '100%', maxWidth: 340, gap: spacing.xxl },
     footer: {
         width: '100%',
         maxWidth: sizes.maxContentWidth,
