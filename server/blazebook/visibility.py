@@ -51,7 +51,7 @@ class Access:
         """A mile marker is a location, so it follows the pings."""
         return self.can_view_pings and (self.pings_since is None or log_date > self.pings_since.date())
 
-    def includes(self, other: "Access") -> bool:
+    def includes_access(self, other: "Access") -> bool:
         """Return whether this access shows all the progress and pings that `other` shows."""
         return self.can_view_progress >= other.can_view_progress and self.ping_visibilities >= other.ping_visibilities
 

@@ -61,7 +61,7 @@ def _announce_privacy_change(owner_id: UUID, previous_privacy: PrivacySettings) 
     narrowed_ids, widened_ids = [], []
     for viewer_id, access in _get_audience(owner_id, db.session.get_one(Privacy, owner_id)).items():
         previous_access = previous_audience.get(viewer_id, access)
-        if not access.includes(previous_access):
+        if not access.includes_access(previous_access):
             narrowed_ids.append(viewer_id)
         elif access != previous_access:
             widened_ids.append(viewer_id)

@@ -22,7 +22,7 @@ def follow_hiker(follower_id: UUID, followee_id: UUID, *, is_tramily: bool) -> R
     _lock_accounts(follower_id, followee_id)
     previous = get_visible_hiker(follower_id, followee_id).relationship
     if previous.is_blocked:
-        raise ApiError(409, "hiker_blocked", "Unblock this hiker before following them.")
+        raise ApiError(409, "hiker_blocked", f"userId ({followee_id}) must be unblocked before it is followed.")
     if not previous.is_following and _count_follows(follower_id) >= MAX_FOLLOW_COUNT:
         raise ApiError(409, "follow_limit_reached", f"An account can follow at most {MAX_FOLLOW_COUNT} hikers.")
     db.session.merge(Follow(follower_id=follower_id, followee_id=followee_id, is_tramily=is_tramily))
