@@ -30,7 +30,7 @@ const config: ExpoConfig = {
         blockedPermissions: ['android.permission.ACCESS_BACKGROUND_LOCATION'],
     },
     plugins: [
-        'expo-router',
+        ['expo-router', { sitemap: false }],
         'expo-background-task',
         'expo-font',
         'expo-sqlite',

@@ -1,5 +1,6 @@
 import '@expo/metro-runtime'
 import { registerRootComponent } from 'expo'
+import { Appearance } from 'react-native'
 import { AppRoot } from '@/AppRoot'
 import type { Adapters } from '@/adapters/adapters'
 import { expoSqlite } from '@/adapters/expoSqlite'
@@ -29,6 +30,9 @@ const adapters: Adapters = {
     secureStorage,
     sqlite: expoSqlite,
 }
+
+// react-native-web lacks this method, which sets the color scheme of native views.
+Appearance.setColorScheme = () => undefined
 
 const accountManager = createAccountManager(adapters)
 

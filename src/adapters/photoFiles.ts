@@ -1,4 +1,4 @@
-export const PHOTO_LONG_EDGE_PX = 1600
+const PHOTO_LONG_EDGE_PX = 1600
 export const PHOTO_JPEG_QUALITY = 0.7
 
 export interface ImageSize {

@@ -47,6 +47,8 @@ function openDirectory(accountId: string): PhotoDirectory {
         async importImage(sourceUri, path) {
             const { uri, width, height } = await compressImage(sourceUri)
             await moveIntoDirectory(new File(uri), path)
+            // A picker's copy is full size and still holds its GPS metadata.
+            if (sourceUri.startsWith(Paths.cache.uri)) deleteIfPresent(new File(sourceUri))
             return { width, height }
         },
 

@@ -77,6 +77,17 @@ describe('importImage', () => {
         expect(saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.7 })
     })
 
+    it.each([
+        ['deletes', 'cache', false],
+        ['keeps', 'document', true],
+    ] as const)('%s a source in the %s directory', async (_outcome, directoryName, expectedToExist) => {
+        const source = new File(Paths[directoryName], 'original.jpg')
+        source.write(JPEG_BYTES)
+        mockSourceImage({ width: 800, height: 600 })
+        await directory.importImage(source.uri, 'a.jpg')
+        expect(source.exists).toBe(expectedToExist)
+    })
+
     it('moves the result from the cache to the document directory', async () => {
         await importPhoto('a.jpg')
         expect(await directory.getDisplayUri('a.jpg')).toBe(`${Paths.document.uri}photos/account-1/a.jpg`)
