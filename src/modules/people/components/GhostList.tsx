@@ -33,7 +33,7 @@ function GhostRow({ ghost: { id, name, noteExcerpt, photoId } }: { ghost: TrailG
             subtitle={noteExcerpt}
             numberOfLines={2}
             hasChevron
-            onPress={() => router.push({ pathname: '/ghost-editor', params: { ghostId: id } })}
+            onPress={() => router.navigate({ pathname: '/ghost-editor', params: { ghostId: id } })}
         />
     )
 }
@@ -70,7 +70,7 @@ export function GhostList() {
                 )}
             </QueryState>
             <ActionBar>
-                <Button icon="plus" label={t('ghosts.add')} onPress={() => router.push('/ghost-editor')} />
+                <Button icon="plus" label={t('ghosts.add')} onPress={() => router.navigate('/ghost-editor')} />
             </ActionBar>
         </>
     )

@@ -24,7 +24,7 @@ export function PeopleScreen() {
         <IconButton
             icon="account-edit-outline"
             label={t('editor.open')}
-            onPress={() => router.push('/profile-editor')}
+            onPress={() => router.navigate('/profile-editor')}
         />
     )
 
