@@ -40,7 +40,7 @@ export function DayLogEditor({ source }: { source: EditorSource }) {
 
     async function openPhoto({ id }: PhotoAttachment) {
         await draft.flush()
-        router.push({ pathname: '/photo-viewer', params: { draftKey, dayLogId, photoId: id } })
+        router.navigate({ pathname: '/photo-viewer', params: { draftKey, dayLogId, photoId: id } })
     }
 
     function removePhoto({ id }: PhotoAttachment) {

@@ -27,7 +27,8 @@ export function HikeCalendarView({ hike, loggedDates }: Props) {
     const calendar = useMemo(() => createHikeCalendar(hike, loggedDates, today), [hike, loggedDates, today])
     const [monthDate, setMonthDate] = useState(calendar.initialDate)
     const { miles, loggedDayCount, zeroCount, missedDates } = summarizeMonth(calendar, monthDate)
-    const openDate = (date: CalendarDate) => router.push({ pathname: '/day-editor', params: { hikeId: hike.id, date } })
+    const openDate = (date: CalendarDate) =>
+        router.navigate({ pathname: '/day-editor', params: { hikeId: hike.id, date } })
 
     return (
         <>

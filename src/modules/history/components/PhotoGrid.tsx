@@ -40,13 +40,16 @@ export function PhotoGrid({ hikeId, photos, onEndReached }: Props) {
                     icon="image-multiple-outline"
                     title={t('photos.emptyTitle')}
                     message={t('photos.emptyMessage')}
-                    action={{ label: t('photos.emptyAction'), onPress: () => router.push(`/hikes/${hikeId}/calendar`) }}
+                    action={{
+                        label: t('photos.emptyAction'),
+                        onPress: () => router.navigate(`/hikes/${hikeId}/calendar`),
+                    }}
                 />
             }
             renderItem={({ item, index }) => (
                 <Touchable
                     aria-label={t('photos.label', { date: formatDate(item.date, today) })}
-                    onPress={() => router.push({ pathname: '/photo-viewer', params: { hikeId, photoId: item.id } })}
+                    onPress={() => router.navigate({ pathname: '/photo-viewer', params: { hikeId, photoId: item.id } })}
                     style={styles.cell}
                 >
                     <PhotoImage photo={item} style={styles.image} />

@@ -19,7 +19,7 @@ export function SearchResultRow({ result, terms, today, showsHikeName }: Props) 
     return (
         <Touchable
             feedback="highlight"
-            onPress={() => router.push({ pathname: '/day-editor', params: { dayLogId: result.id } })}
+            onPress={() => router.navigate({ pathname: '/day-editor', params: { dayLogId: result.id } })}
             style={styles.row}
         >
             <View style={styles.details}>
