@@ -32,7 +32,7 @@ export function ThemeProvider({ children }: PropsWithChildren) {
 
     useEffect(() => {
         // Applies the override to native views: keyboard, pickers and share sheet.
-        if (preference) Appearance.setColorScheme?.(preference === 'system' ? 'unspecified' : preference)
+        if (preference) Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference)
     }, [preference])
 
     const theme = useMemo<Theme | null>(() => {

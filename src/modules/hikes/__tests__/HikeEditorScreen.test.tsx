@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { router } from 'expo-router'
 import { Platform } from 'react-native'
 import type { Database } from '@/db/database'
 import { StorageFullError } from '@/db/errors'
@@ -95,6 +96,25 @@ describe('saving', () => {
             { name: 'New', status: 'active' },
             { name: 'Old', status: 'planned' },
         ])
+    })
+
+    it('stays on the list when the user leaves before a slow save ends', async () => {
+        const { press, database } = await renderEditor(seedHikeWithSection)
+        let endWriteDelay = () => {}
+        const back = jest.spyOn(router, 'back')
+        void database.transact(
+            () =>
+                new Promise<void>((resolve) => {
+                    endWriteDelay = resolve
+                })
+        )
+
+        await press('Save hike')
+        await press('Cancel')
+        await act(async () => endWriteDelay())
+        await screen.findByRole('button', { name: /AT 2026/ })
+
+        expect(back).toHaveBeenCalledTimes(1)
     })
 
     it('deletes a removed section', async () => {

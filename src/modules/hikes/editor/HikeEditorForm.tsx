@@ -1,4 +1,4 @@
-import { router } from 'expo-router'
+import { router, useNavigation } from 'expo-router'
 import { useState } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -27,6 +27,7 @@ type Props = { stored: EditableHike | null; restoredDraft: Draft<HikeDraftValues
 
 export function HikeEditorForm({ stored, restoredDraft, draftKey }: Props) {
     const { t } = useTranslation('hikes')
+    const navigation = useNavigation()
     const today = useToday()
     const { distanceUnit } = useProfile()
     const [id] = useState(() => stored?.hike.id ?? createId())
@@ -52,6 +53,8 @@ export function HikeEditorForm({ stored, restoredDraft, draftKey }: Props) {
         )
         if (!isSaved) return
         await draft.close()
+        // The user can leave during a slow write; navigating then would remove another screen.
+        if (!navigation.isFocused()) return
         allowRemoval()
         if (stored) router.back()
         else router.replace(`/hikes/${id}`)

@@ -1,4 +1,4 @@
-import { router } from 'expo-router'
+import { router, useNavigation } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { deleteRecord } from '@/db/repositories/deletions'
 import { setHikeStatus } from '@/db/repositories/hikes'
@@ -12,6 +12,7 @@ export type HikeActions = Record<'activateHike' | 'completeHike' | 'deleteHike',
 
 export function useHikeActions({ id, name }: Hike): HikeActions {
     const { t } = useTranslation(['hikes', 'common'])
+    const navigation = useNavigation()
     const confirm = useConfirm()
     const showError = useErrorDialog()
     const writeHike = useHikeWrite(id)
@@ -37,7 +38,7 @@ export function useHikeActions({ id, name }: Hike): HikeActions {
             confirmLabel: t('common:actions.delete'),
             isDestructive: true,
         })
-        if (isConfirmed) await deletion.mutateAsync().then(() => router.back(), showError)
+        if (isConfirmed) await deletion.mutateAsync().then(() => navigation.isFocused() && router.back(), showError)
     }
 
     return { activateHike: () => changeStatus('active'), completeHike, deleteHike }
