@@ -71,7 +71,7 @@ def narrow_stored_pings(account_id: UUID, *, current: PrivacySettings, **_argume
 def build_ping_list(viewer_id: UUID, group: HikerGroup, since: datetime | None) -> PingList:
     members = list_visible_hikers(viewer_id, select_group_member_ids(viewer_id, group))
     pings = list_thinned_pings([hiker.access for hiker in members], since)
-    located_ids = {ping.user_id for ping in pings}
+    located_ids = {ping.user_id for ping in pings if ping.is_latest}
     hikers = [hiker for hiker in members if hiker.access.owner_id in located_ids]
     today_miles = get_today_miles(hikers)
     return PingList(

@@ -5,13 +5,28 @@ from decimal import Decimal
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ARRAY, Date, Uuid, and_, any_, func, literal, select
+from sqlalchemy import ARRAY, Date, Uuid, and_, any_, bindparam, func, literal, select
 
 from blazebook.clock import get_current_time
 from blazebook.extensions import db
 from blazebook.logbook.models import DayLog, Hike, HikeStatus
 from blazebook.social.hikers import VisibleHiker
 from blazebook.social.schemas import ActiveHike
+
+_today = (
+    func.unnest(bindparam("owner_ids", type_=ARRAY(Uuid)), bindparam("dates", type_=ARRAY(Date)))
+    .table_valued("owner_id", "date")
+    .render_derived()
+)
+
+# Built once, since building it takes longer than running it.
+_TODAY_MILES_STATEMENT = (
+    select(DayLog.owner_id, func.sum(DayLog.miles))
+    .join(_today, and_(DayLog.owner_id == _today.c.owner_id, DayLog.date == _today.c.date))
+    .join(Hike, Hike.id == DayLog.hike_id)
+    .where(DayLog.deleted_at.is_(None), Hike.deleted_at.is_(None))
+    .group_by(DayLog.owner_id)
+)
 
 
 def get_today_miles(hikers: Sequence[VisibleHiker]) -> dict[UUID, Decimal]:
@@ -20,19 +35,7 @@ def get_today_miles(hikers: Sequence[VisibleHiker]) -> dict[UUID, Decimal]:
     relationships = [hiker.relationship for hiker in hikers if hiker.access.can_view_progress]
     owner_ids = [relationship.user_id for relationship in relationships]
     dates = [now.astimezone(ZoneInfo(relationship.time_zone)).date() for relationship in relationships]
-    today = (
-        func.unnest(literal(owner_ids, ARRAY(Uuid)), literal(dates, ARRAY(Date)))
-        .table_valued("owner_id", "date")
-        .render_derived()
-    )
-    rows = db.session.execute(
-        select(DayLog.owner_id, func.sum(DayLog.miles))
-        .join(today, and_(DayLog.owner_id == today.c.owner_id, DayLog.date == today.c.date))
-        .join(Hike, Hike.id == DayLog.hike_id)
-        .where(DayLog.deleted_at.is_(None), Hike.deleted_at.is_(None))
-        .group_by(DayLog.owner_id)
-    )
-    return dict(rows.all())
+    return dict(db.session.execute(_TODAY_MILES_STATEMENT, {"owner_ids": owner_ids, "dates": dates}).all())
 
 
 def get_active_hikes(hikers: Sequence[VisibleHiker]) -> dict[UUID, ActiveHike]:
