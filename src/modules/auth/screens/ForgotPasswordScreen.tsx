@@ -68,7 +68,7 @@ export function ForgotPasswordScreen() {
                 label={t('fields.email')}
                 hint={t('forgotPassword.introduction')}
                 returnKeyType="send"
-                onSubmitEditing={isOnline ? () => submit() : undefined}
+                onSubmitEditing={isOnline && !formState.isSubmitting ? () => submit() : undefined}
             />
         </FormScreen>
     )

@@ -71,13 +71,13 @@ export function SignInScreen() {
                 label={t('fields.password')}
                 autoComplete="current-password"
                 returnKeyType="go"
-                onSubmitEditing={isOnline ? () => submit() : undefined}
+                onSubmitEditing={isOnline && !formState.isSubmitting ? () => submit() : undefined}
             />
             <Button
                 variant="plain"
                 isCompact
                 label={t('signIn.forgotPassword')}
-                onPress={() => router.push({ pathname: '/forgot-password', params: { email: getValues('email') } })}
+                onPress={() => router.navigate({ pathname: '/forgot-password', params: { email: getValues('email') } })}
             />
         </FormScreen>
     )

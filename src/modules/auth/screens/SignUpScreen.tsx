@@ -89,7 +89,7 @@ export function SignUpScreen() {
                 hint={t('fields.passwordHint', { count: MIN_PASSWORD_LENGTH })}
                 autoComplete="new-password"
                 returnKeyType="go"
-                onSubmitEditing={isOnline ? () => submit() : undefined}
+                onSubmitEditing={isOnline && !formState.isSubmitting ? () => submit() : undefined}
             />
             <Notice tone="accent" icon="lock-outline" message={t('signUp.privacy')} />
         </FormScreen>

@@ -51,8 +51,12 @@ export function WelcomeScreen() {
                     ))}
                 </View>
                 <View style={styles.actions}>
-                    <Button variant="hero" label={t('welcome.signUp')} onPress={() => router.push('/sign-up')} />
-                    <Button variant="plainHero" label={t('welcome.signIn')} onPress={() => router.push('/sign-in')} />
+                    <Button variant="hero" label={t('welcome.signUp')} onPress={() => router.navigate('/sign-up')} />
+                    <Button
+                        variant="plainHero"
+                        label={t('welcome.signIn')}
+                        onPress={() => router.navigate('/sign-in')}
+                    />
                 </View>
             </Reveal>
         </ScrollView>

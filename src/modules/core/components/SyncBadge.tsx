@@ -11,7 +11,11 @@ export function SyncBadge() {
     const { t } = useTranslation('sync')
     const { label, icon, tone } = useSyncSummary()
     return (
-        <Touchable aria-label={t('badge.label', { label })} onPress={() => router.push('/sync')} style={styles.target}>
+        <Touchable
+            aria-label={t('badge.label', { label })}
+            onPress={() => router.navigate('/sync')}
+            style={styles.target}
+        >
             <Pill label={label} icon={icon} tone={tone} />
         </Touchable>
     )

@@ -15,7 +15,7 @@ export function ProfileGroup() {
                 subtitle={t('editProfile')}
                 leading={<HikerAvatar hiker={profile} size={56} />}
                 hasChevron
-                onPress={() => router.push('/profile-editor')}
+                onPress={() => router.navigate('/profile-editor')}
             />
         </Group>
     )

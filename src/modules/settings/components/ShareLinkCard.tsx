@@ -134,7 +134,7 @@ function LinkMenu({ link: { id, label, url } }: { link: ShareLink }) {
         {
             label: t('common:actions.edit'),
             icon: 'pencil-outline',
-            onPress: () => router.push({ pathname: '/account/share-link-editor', params: { linkId: id } }),
+            onPress: () => router.navigate({ pathname: '/account/share-link-editor', params: { linkId: id } }),
         },
         { label: t('shareLinks.revoke'), icon: 'link-variant-off', isDestructive: true, onPress: confirmRevocation },
     ]

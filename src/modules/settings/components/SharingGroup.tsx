@@ -40,7 +40,7 @@ export function SharingGroup() {
                     title={t('shareLinks.title')}
                     subtitle={t('shareLinks.subtitle')}
                     hasChevron
-                    onPress={() => router.push('/account/share-links')}
+                    onPress={() => router.navigate('/account/share-links')}
                 />
                 <SwitchRow
                     icon={isPublic ? 'earth' : 'lock-outline'}
@@ -54,7 +54,7 @@ export function SharingGroup() {
                     icon="account-cancel-outline"
                     title={t('blocked.title')}
                     hasChevron
-                    onPress={() => router.push('/account/blocked')}
+                    onPress={() => router.navigate('/account/blocked')}
                 />
             </Group>
             <Sheet title={t('preview.title')} isOpen={isPreviewOpen} onClose={() => setIsPreviewOpen(false)}>

@@ -69,7 +69,7 @@ export function DeleteAccountScreen() {
                     icon="tray-arrow-down"
                     title={t('download.title')}
                     hasChevron
-                    onPress={() => router.push('/account/download')}
+                    onPress={() => router.navigate('/account/download')}
                 />
             </Group>
         </ScrollScreen>

@@ -32,19 +32,19 @@ export function SettingsScreen() {
                         title={t('sync:title')}
                         value={syncSummary.label}
                         hasChevron
-                        onPress={() => router.push('/sync')}
+                        onPress={() => router.navigate('/sync')}
                     />
                     <Row
                         icon="delete-restore"
                         title={t('sync:recentlyDeleted.title')}
                         hasChevron
-                        onPress={() => router.push('/recently-deleted')}
+                        onPress={() => router.navigate('/recently-deleted')}
                     />
                     <Row
                         icon="tray-arrow-down"
                         title={t('download.title')}
                         hasChevron
-                        onPress={() => router.push('/account/download')}
+                        onPress={() => router.navigate('/account/download')}
                     />
                 </Group>
                 <Group title={t('account.title')}>
@@ -52,7 +52,7 @@ export function SettingsScreen() {
                         icon="key-outline"
                         title={t('changePassword.title')}
                         hasChevron
-                        onPress={() => router.push('/account/change-password')}
+                        onPress={() => router.navigate('/account/change-password')}
                     />
                     <Row
                         icon="logout"
@@ -66,7 +66,7 @@ export function SettingsScreen() {
                         title={t('deleteAccount.title')}
                         titleColor="danger"
                         hasChevron
-                        onPress={() => router.push('/account/delete')}
+                        onPress={() => router.navigate('/account/delete')}
                     />
                 </Group>
                 {version && (

@@ -57,7 +57,7 @@ export function ShareLinksScreen() {
                     icon="plus"
                     label={t('shareLinks.create')}
                     disabled={!isOnline}
-                    onPress={() => router.push('/account/share-link-editor')}
+                    onPress={() => router.navigate('/account/share-link-editor')}
                 />
             </ActionBar>
         </Screen>

@@ -28,7 +28,7 @@ export function SyncMenu() {
                     label: t('recentlyDeleted.title'),
                     description: t('recentlyDeleted.description'),
                     icon: 'delete-restore',
-                    onPress: () => router.push('/recently-deleted'),
+                    onPress: () => router.navigate('/recently-deleted'),
                 },
                 {
                     label: t('repair.label'),

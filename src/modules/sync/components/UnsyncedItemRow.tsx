@@ -46,7 +46,7 @@ function FailureDetails({ item, title }: { item: UnsyncedItem; title: string }) 
                         icon="pencil-outline"
                         label={t('common:actions.edit')}
                         accessibilityLabel={t('editItem', { title })}
-                        onPress={() => router.push(editorHref)}
+                        onPress={() => router.navigate(editorHref)}
                         style={styles.button}
                     />
                 )}
