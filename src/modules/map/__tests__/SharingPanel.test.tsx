@@ -120,3 +120,9 @@ it('says that deleting the history needs a connection', async () => {
 
     expect(await screen.findByText('Deleting pins needs a connection.')).toBeOnTheScreen()
 })
+
+it('points to the list for deleting a pin in a build without a map', async () => {
+    await openPanel()
+
+    expect(await screen.findByText(/use its button in the list/)).toBeOnTheScreen()
+})
