@@ -15,7 +15,7 @@ import {
     postPing,
     selectOption,
 } from './steps/tramily'
-import { callApi, createHiker, pushRecords } from './support/api'
+import { createHiker, pushRecords } from './support/api'
 import { buildDayLog, buildHike } from './support/records'
 import { expect, test } from './support/test'
 
@@ -88,13 +88,19 @@ test('shows cached pins with their date after an offline restart', async ({ devi
     await expect(page.getByText(/^Last updated/)).toBeVisible()
 })
 
-test('opens a hiker on the map from the dashboard, and their profile from the pin card', async ({
-    device: { page },
-}) => {
+test('selects a hiker on the map from the dashboard', async ({ device: { page } }) => {
     const { owner } = await openMapAsMember(page)
     await openTab(page, 'Tramily')
 
     await page.getByRole('button', { name: new RegExp(`^${owner.trailName}`) }).click()
+
+    await expect(page.getByRole('button', { name: /1 h ago Profile/ })).toBeVisible()
+})
+
+test('opens a profile from the pin card', async ({ device: { page } }) => {
+    const { owner } = await openMapAsMember(page)
+
+    await getPins(page, owner.trailName).click()
     await page.getByRole('button', { name: /1 h ago Profile/ }).click()
 
     await expect(page.getByRole('heading', { name: owner.trailName })).toBeVisible()
@@ -115,22 +121,34 @@ test('sends the pings that were saved offline after reconnecting', async ({ open
     await expect.poll(async () => (await listVisiblePings(hiker))[0]?.lat).toBe(36.7)
 })
 
-test('deletes one pin, then the whole history', async ({ device: { page } }) => {
+async function openMapWithOwnPings(page: Page) {
     const hiker = await createSharingHiker()
     await postPing(hiker, { hoursAgo: 1 })
     await postPing(hiker, { hoursAgo: 5, southDegrees: 0.1 })
     await signIn(page, hiker)
     await openTab(page, 'Map')
 
+    await expect(getPins(page, 'You, 1 h ago')).toBeVisible()
+    return hiker
+}
+
+test('deletes one pin', async ({ device: { page } }) => {
+    await openMapWithOwnPings(page)
+
     await getPins(page, 'You, 1 h ago').click()
     await page.getByRole('button', { name: 'Delete this pin' }).click()
     await confirmDialog(page, 'Delete')
+
     await expect(getPins(page, 'You, 5 h ago')).toBeVisible()
+})
+
+test('deletes the location history', async ({ device: { page } }) => {
+    const hiker = await openMapWithOwnPings(page)
 
     await openSharingPanel(page)
     await page.getByRole('button', { name: 'Delete location history' }).click()
     await confirmDialog(page, 'Delete')
     await closeSheet(page)
     await expect(getEmptyMapMessage(page)).toBeVisible()
-    expect((await callApi(hiker, 'GET', '/pings')).pings).toEqual([])
+    expect(await listVisiblePings(hiker)).toEqual([])
 })

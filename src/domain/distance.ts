@@ -1,4 +1,6 @@
-export type DistanceUnit = 'mi' | 'km'
+export const DISTANCE_UNITS = ['mi', 'km'] as const
+
+export type DistanceUnit = (typeof DISTANCE_UNITS)[number]
 
 export const MAX_DAILY_MILES = 60
 export const MAX_NERO_MILES = 10
@@ -71,6 +73,16 @@ export function formatDistance(miles: number, unit: DistanceUnit): string {
 /** Formats miles as the text of an input field: full precision, no grouping, and empty for a missing value. */
 export function formatDistanceInput(miles: number | null | undefined, unit: DistanceUnit): string {
     return miles === null || miles === undefined ? '' : String(convertFromMiles(miles, unit))
+}
+
+/** Kilometers show fewer digits than miles store, so text that still shows `storedMiles` keeps that exact value. */
+export function parseDistanceInput(text: string, unit: DistanceUnit, storedMiles: number | null): number | null {
+    return text === formatDistanceInput(storedMiles, unit) ? storedMiles : parseDistance(text, unit)
+}
+
+/** Formats `MAX_DAILY_MILES` in `unit`. Kilometers are rounded down, so that the stated limit is accepted. */
+export function formatDailyLimit(unit: DistanceUnit): string {
+    return `${getMaxDailyDistance(unit)} ${unit}`
 }
 
 export function classifyDay(miles: number): 'zero' | 'nero' | 'full' {

@@ -1,3 +1,5 @@
+import { subtractMiles } from './distance'
+
 /** Markers as stored: `startMile <= endMile`, whichever way the hiker walked. */
 type StoredMarkers = { startMile: number | null; endMile: number | null; isDescending: boolean }
 
@@ -14,4 +16,9 @@ export function toStoredOrder({ startMarker, endMarker }: WalkedMarkers, isDesce
     return isDescending
         ? { startMile: endMarker, endMile: startMarker, isDescending }
         : { startMile: startMarker, endMile: endMarker, isDescending }
+}
+
+/** Returns the distance between the markers in either direction, or null unless both are set. */
+export function calculateMarkerDistance({ startMarker, endMarker }: WalkedMarkers): number | null {
+    return startMarker === null || endMarker === null ? null : Math.abs(subtractMiles(endMarker, startMarker))
 }

@@ -59,7 +59,7 @@ export function calculateHikeStatistics(
     const measuredDays = sumMilesByDate(dayLogs.filter((dayLog) => !dayLog.isEstimated))
     const totalMiles = sumMiles(days.map((day) => day.miles))
     const remainingMiles = hike.plannedMiles ? Math.max(0, subtractMiles(hike.plannedMiles, totalMiles)) : null
-    // Today still lies ahead until it has a log.
+    // Today counts as elapsed only once it has a log.
     const lastElapsedDate = days.some((day) => day.date === today) ? today : addDays(today, -1)
 
     return {

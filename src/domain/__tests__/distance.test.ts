@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest'
 import {
     classifyDay,
+    formatDailyLimit,
     formatDistance,
     formatDistanceInput,
-    getMaxDailyDistance,
     parseDistance,
     subtractMiles,
     sumMiles,
@@ -75,9 +75,9 @@ describe('formatDistanceInput', () => {
     })
 })
 
-describe('getMaxDailyDistance', () => {
+describe('formatDailyLimit', () => {
     it('rounds the kilometer limit down, so that the stated limit is accepted', () => {
-        expect(getMaxDailyDistance('km')).toBe(96.5)
+        expect(formatDailyLimit('km')).toBe('96.5 km')
     })
 })
 

@@ -5,7 +5,7 @@ const MINUTE_MS = 60_000
 const METERS_PER_DEGREE = 111_195
 const lastPing = { latitude: 36, longitude: -82, recordedAtMs: 100 * MINUTE_MS }
 
-const moveNorth = (distanceM: number, accuracyM = 8) => ({
+const createNorthwardPosition = (distanceM: number, accuracyM = 8) => ({
     latitude: 36 + distanceM / METERS_PER_DEGREE,
     longitude: -82,
     accuracyM,
@@ -13,7 +13,7 @@ const moveNorth = (distanceM: number, accuracyM = 8) => ({
 
 describe('isPingDue', () => {
     it('is true for the first position', () => {
-        expect(isPingDue(null, moveNorth(0), 0)).toBe(true)
+        expect(isPingDue(null, createNorthwardPosition(0), 0)).toBe(true)
     })
 
     it.each([
@@ -21,11 +21,13 @@ describe('isPingDue', () => {
         { elapsedMinutes: 15, distanceM: 0, expected: true },
         { elapsedMinutes: 1, distanceM: 501, expected: true },
     ])('is $expected after $elapsedMinutes minutes and $distanceM m', ({ elapsedMinutes, distanceM, expected }) => {
-        expect(isPingDue(lastPing, moveNorth(distanceM), (100 + elapsedMinutes) * MINUTE_MS)).toBe(expected)
+        expect(isPingDue(lastPing, createNorthwardPosition(distanceM), (100 + elapsedMinutes) * MINUTE_MS)).toBe(
+            expected
+        )
     })
 
     it('ignores a displacement smaller than the accuracy', () => {
-        expect(isPingDue(lastPing, moveNorth(900, 1400), 101 * MINUTE_MS)).toBe(false)
+        expect(isPingDue(lastPing, createNorthwardPosition(900, 1400), 101 * MINUTE_MS)).toBe(false)
     })
 })
 

@@ -25,7 +25,7 @@ const HEADER_PATTERNS = {
 } satisfies Record<string, RegExp[]>
 
 const RUNNING_TOTAL_HEADER = /^(total|cumulative|cum|trip|running)( total)? (UNIT|distance)( UNIT)?$/
-const PLACE_OR_MARKER_HEADER = /^(start|begin|from|end|finish|stop|to)$/
+const LOCATION_OR_MARKER_HEADER = /^(start|begin|from|end|finish|stop|to)$/
 const END_LOCATION_HEADER = /^(end|finish|stop|to)$/
 
 export type ImportField = keyof typeof HEADER_PATTERNS
@@ -40,7 +40,7 @@ const KILOMETER_WORDS = /\b(kms?|kilomet(er|re)s?)\b/g
 const MILE_WORDS = /\b(mi|miles?|mileage)\b/g
 const SAMPLE_ROW_COUNT = 200
 
-function splitWords(header: string): string {
+function normalizeWords(header: string): string {
     return foldText(header.replace(/([a-z])([A-Z])/g, '$1 $2'))
         .replace(/['’]/g, '')
         .replace(/[^a-z0-9]+/g, ' ')
@@ -49,11 +49,11 @@ function splitWords(header: string): string {
 
 /** Reduces a header to lowercase words, with each unit name replaced by `UNIT`. */
 function normalizeHeader(header: string): string {
-    return splitWords(header).replace(KILOMETER_WORDS, 'UNIT').replace(MILE_WORDS, 'UNIT')
+    return normalizeWords(header).replace(KILOMETER_WORDS, 'UNIT').replace(MILE_WORDS, 'UNIT')
 }
 
 export function getHeaderUnit(header: string): DistanceUnit | null {
-    const words = splitWords(header)
+    const words = normalizeWords(header)
     if (words.match(KILOMETER_WORDS)) return 'km'
     return words.match(MILE_WORDS) ? 'mi' : null
 }
@@ -73,7 +73,8 @@ export function detectColumnMapping(headers: readonly string[], rows: readonly (
             index,
             header: normalizeHeader(header),
             numbers,
-            hasPlaceNames: PLACE_OR_MARKER_HEADER.test(normalizeHeader(header)) && numbers.length * 2 < values.length,
+            hasLocationNames:
+                LOCATION_OR_MARKER_HEADER.test(normalizeHeader(header)) && numbers.length * 2 < values.length,
             hasDates: values.filter((value) => parseDateCell(value)).length * 2 > values.length,
         }
     })
@@ -90,11 +91,11 @@ export function detectColumnMapping(headers: readonly string[], rows: readonly (
 
     for (const field of IMPORT_FIELDS) {
         for (const pattern of HEADER_PATTERNS[field]) {
-            assignFirstMatch(field, (column) => pattern.test(column.header) && !column.hasPlaceNames)
+            assignFirstMatch(field, (column) => pattern.test(column.header) && !column.hasLocationNames)
         }
         if (field === 'date') assignFirstMatch('date', (column) => column.hasDates)
     }
-    assignFirstMatch('campName', (column) => END_LOCATION_HEADER.test(column.header) && column.hasPlaceNames)
+    assignFirstMatch('campName', (column) => END_LOCATION_HEADER.test(column.header) && column.hasLocationNames)
     if (mapping.distance === undefined && mapping.endMarker === undefined) {
         assignFirstMatch(
             'endMarker',

@@ -1,7 +1,7 @@
 import { MAX_DAILY_MILES } from '../distance'
 import type { RowValues } from './types'
 
-/** Sorts `rows` oldest first. A row without a date stays beside its predecessor. */
+/** Sorts `rows` oldest first. A row without a date takes the sort key of the preceding row. */
 export function sortRowsByDate(rows: readonly RowValues[]): RowValues[] {
     const dates = rows.flatMap((row) => row.date ?? [])
     const isNewestFirst = (dates[0] ?? '') > (dates.at(-1) ?? '')

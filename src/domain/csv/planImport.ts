@@ -1,5 +1,5 @@
-import { type DistanceUnit, MAX_DAILY_MILES, subtractMiles, sumMiles } from '../distance'
-import { toStoredOrder } from '../markers'
+import { type DistanceUnit, MAX_DAILY_MILES, sumMiles } from '../distance'
+import { calculateMarkerDistance, toStoredOrder } from '../markers'
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH, MAX_TRAIL_MILES } from '../schemas'
 import { countCharacters } from '../validation'
 import { DISTANCE_FIELDS, detectColumnMapping, getHeaderUnit } from './columns'
@@ -44,7 +44,7 @@ export function detectImportSettings(
     const headerUnits = DISTANCE_FIELDS.flatMap(
         (field) => getHeaderUnit(table.headers[mapping[field] ?? -1] ?? '') ?? []
     )
-    const firstYear = startDate ? getYear(startDate) : guessFirstYear(table, mapping.date, today)
+    const firstYear = startDate ? getYear(startDate) : inferFirstYear(table, mapping.date, today)
     return { mapping, unit: headerUnits[0] ?? unit, dateOrder: null, firstYear }
 }
 
@@ -53,28 +53,28 @@ function getYear(date: string): number {
 }
 
 /** Returns the current year, or the one before if dates without a year would otherwise lie in the future. */
-function guessFirstYear(table: CsvTable, dateColumnIndex: number | undefined, today: string): number {
+function inferFirstYear(table: CsvTable, dateColumnIndex: number | undefined, today: string): number {
     const dateParts = table.rows.map(({ cells }) => parseDateCell(cells[dateColumnIndex ?? -1] ?? ''))
     const hasFutureDate = resolveDates(dateParts, null, getYear(today)).some((date) => date !== null && date > today)
     return getYear(today) - (hasFutureDate ? 1 : 0)
 }
 
-/** Works out what importing `table` would add. Rows on one of the hike's `loggedDates` are skipped. */
+/** Calculates the logs that importing `table` would add. Rows on one of the hike's `loggedDates` are skipped. */
 export function planImport(table: CsvTable, settings: ImportSettings, loggedDates: ReadonlySet<string>): ImportPlan {
     const { mapping } = settings
     if (mapping.date === undefined) return { ...EMPTY_PLAN, missingColumn: 'date' }
     if (mapping.distance === undefined && mapping.endMarker === undefined) {
         return { ...EMPTY_PLAN, missingColumn: 'distance' }
     }
-    const { rows: unsortedRows, ...questions } = readRows(table, settings)
-    if (questions.ambiguousDate && !settings.dateOrder) return { ...EMPTY_PLAN, ...questions }
+    const { rows: unsortedRows, ...ambiguities } = readRows(table, settings)
+    if (ambiguities.ambiguousDate && !settings.dateOrder) return { ...EMPTY_PLAN, ...ambiguities }
 
     const sortedRows = sortRowsByDate(unsortedRows)
     const { rows, zeroStartRowNumber } =
         mapping.startMarker === undefined
             ? deriveStartMarkers(sortedRows)
             : { rows: sortedRows, zeroStartRowNumber: null }
-    return { ...EMPTY_PLAN, ...partitionRows(rows, loggedDates), ...questions, zeroStartRowNumber }
+    return { ...EMPTY_PLAN, ...partitionRows(rows, loggedDates), ...ambiguities, zeroStartRowNumber }
 }
 
 function partitionRows(
@@ -114,10 +114,9 @@ function partitionRows(
 }
 
 function createDayLog(row: RowValues, isDescending: boolean): CsvDayLog | RowProblem | SkippedRow {
-    const { rowNumber, date, startMarker, endMarker, campName, notes, isEstimated } = row
+    const { rowNumber, date, endMarker, campName, notes, isEstimated } = row
     if (!date) return { rowNumber, code: 'missingDate', value: '' }
-    const hasBothMarkers = startMarker !== null && endMarker !== null
-    const miles = row.distance ?? (hasBothMarkers ? Math.abs(subtractMiles(endMarker, startMarker)) : null)
+    const miles = row.distance ?? calculateMarkerDistance(row)
     if (miles !== null) {
         return { date, ...toStoredOrder(row, isDescending), miles, campName: campName || null, notes, isEstimated }
     }

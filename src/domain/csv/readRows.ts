@@ -28,7 +28,7 @@ function getCell(row: CsvRow, settings: ImportSettings, field: ImportField): str
     return columnIndex === undefined ? '' : (row.cells[columnIndex] ?? '')
 }
 
-/** Converts each row of `table` to values, and reports what the file leaves open. */
+/** Converts each row of `table` to values, and reports the settings that the file does not determine. */
 export function readRows(
     table: CsvTable,
     settings: ImportSettings
@@ -82,7 +82,7 @@ function readRow(row: CsvRow, date: string | null, context: RowContext): RowValu
         isEstimated: /^(yes|true|1)$/i.test(getCell(row, settings, 'estimated')),
         exclusion: null,
     }
-    return { ...values, exclusion: findSkip(row, values) ?? findProblem(row, values, context) }
+    return { ...values, exclusion: findSkippedRow(row, values) ?? findRowProblem(row, values, context) }
 }
 
 /** A cell's own unit takes precedence over its header's. Zero is the same in both units. */
@@ -98,7 +98,7 @@ function readMiles(row: CsvRow, field: ImportField, context: RowContext): number
     return distance && convertToMiles(distance.value, distance.unit ?? context.settings.unit)
 }
 
-function findSkip({ rowNumber, cells }: CsvRow, values: RowValues): SkippedRow | null {
+function findSkippedRow({ rowNumber, cells }: CsvRow, values: RowValues): SkippedRow | null {
     if (values.date) return null
     const filledCells = cells.filter((cell) => !isBlankCell(cell))
     if (filledCells.some((cell) => SUMMARY_LABEL.test(cell))) return { rowNumber, reason: 'summary' }
@@ -108,7 +108,7 @@ function findSkip({ rowNumber, cells }: CsvRow, values: RowValues): SkippedRow |
     return !hasNumber && isHeading ? { rowNumber, reason: 'notADay' } : null
 }
 
-function findProblem(row: CsvRow, values: RowValues, context: RowContext): RowProblem | null {
+function findRowProblem(row: CsvRow, values: RowValues, context: RowContext): RowProblem | null {
     const { rowNumber } = row
     const extraCell = row.cells.slice(context.headerUnits.length).find(Boolean)
     if (extraCell) return { rowNumber, code: 'tooManyCells', value: extraCell }

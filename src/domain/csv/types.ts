@@ -17,7 +17,7 @@ export type ImportSettings = {
     firstYear: number
 }
 
-/** A row that describes a day but cannot be imported. `value` is the text of the cell at fault. */
+/** A row that describes a day but cannot be imported. `value` is the text of the invalid cell. */
 export type RowProblem = {
     rowNumber: number
     code:
@@ -35,7 +35,7 @@ export type RowProblem = {
     value: string
 }
 
-/** A row that is left out without losing a day. */
+/** A row that is not imported and holds no new day log. */
 export type SkippedRow = {
     rowNumber: number
     reason: 'summary' | 'notADay' | 'emptyDay' | 'startingPoint' | 'alreadyLogged'

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import type { CalendarDate } from '@/domain/calendarDate'
-import { type DistanceUnit, formatDistanceInput, parseDistance, subtractMiles, sumMiles } from '@/domain/distance'
-import { toStoredOrder, toWalkingOrder } from '@/domain/markers'
+import { type DistanceUnit, formatDistanceInput, parseDistanceInput, sumMiles } from '@/domain/distance'
+import { calculateMarkerDistance, toStoredOrder, toWalkingOrder } from '@/domain/markers'
 import type { DayLog, Hike, Payload } from '@/domain/records'
 import { dayLogSchema } from '@/domain/schemas'
 
@@ -46,7 +46,7 @@ function calculateStopMarker(dayLog: DayLog): number | null {
 
 export function toFormValues(dayLog: DayLogValues, unit: DistanceUnit, isNew: boolean): DayLogFormValues {
     const { startMarker, endMarker } = toWalkingOrder(dayLog)
-    const followsMarkers = isNew || calculateSpan(startMarker, endMarker) === dayLog.miles
+    const followsMarkers = isNew || calculateMarkerDistance({ startMarker, endMarker }) === dayLog.miles
     return {
         date: dayLog.date,
         unit,
@@ -61,15 +61,6 @@ export function toFormValues(dayLog: DayLogValues, unit: DistanceUnit, isNew: bo
     }
 }
 
-function calculateSpan(startMarker: number | null, endMarker: number | null): number | null {
-    return startMarker === null || endMarker === null ? null : Math.abs(subtractMiles(endMarker, startMarker))
-}
-
-/** Kilometers show fewer digits than miles store, so text that still shows `storedMiles` keeps that exact value. */
-function readMiles(text: string, unit: DistanceUnit, storedMiles: number | null): number | null {
-    return text === formatDistanceInput(storedMiles, unit) ? storedMiles : parseDistance(text, unit)
-}
-
 export type FormDistances = {
     startMarker: number | null
     endMarker: number | null
@@ -81,12 +72,14 @@ export type FormDistances = {
 
 export function readDistances(values: DayLogFormValues, original: DayLogValues): FormDistances {
     const originalMarkers = toWalkingOrder(original)
-    const startMarker = readMiles(values.startMarker, values.unit, originalMarkers.startMarker)
-    const endMarker = readMiles(values.endMarker, values.unit, originalMarkers.endMarker)
-    const span = calculateSpan(startMarker, endMarker)
+    const startMarker = parseDistanceInput(values.startMarker, values.unit, originalMarkers.startMarker)
+    const endMarker = parseDistanceInput(values.endMarker, values.unit, originalMarkers.endMarker)
+    const span = calculateMarkerDistance({ startMarker, endMarker })
     const hasReversedMarkers = Boolean(span) && (endMarker ?? 0) < (startMarker ?? 0) !== values.isDescending
     const markerMiles = hasReversedMarkers ? null : span
-    const miles = values.distance?.trim() ? readMiles(values.distance, values.unit, original.miles) : markerMiles
+    const miles = values.distance?.trim()
+        ? parseDistanceInput(values.distance, values.unit, original.miles)
+        : markerMiles
     return { startMarker, endMarker, markerMiles, hasReversedMarkers, miles }
 }
 

@@ -16,7 +16,7 @@ export function clampOffset(offset: number, imageLength: number, viewportLength:
     return Math.min(maxOffset, Math.max(-maxOffset, offset))
 }
 
-/** Returns the offset that keeps the point under `focus`, measured from the viewport's center, in place. */
+/** Returns the offset that keeps the image point at `focus` fixed. `focus` is relative to the viewport's center. */
 export function calculateZoomedOffset(offset: number, focus: number, scaleChange: number): number {
     'worklet'
     return focus - (focus - offset) * scaleChange

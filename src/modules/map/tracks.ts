@@ -2,7 +2,7 @@ import type { MapHiker, MapPing, PingList } from '@/data/api/socialTypes'
 import { type Coordinate, calculateDistanceM, calculateRegionWidthM, isNearRegion, type Region } from '@/domain/geo'
 import { type GroupFilter, isInTimeWindow, type TimeFilter } from '@/domain/mapFilters'
 
-/** A longer gap is a flight or another hike, not a walk, so no line joins it. */
+/** Consecutive pings that are farther apart belong to separate routes. */
 const MAX_ROUTE_GAP_M = 400_000
 const MAX_UNTHINNED_WAYPOINT_COUNT = 20
 const WAYPOINTS_PER_REGION_WIDTH = 14

@@ -35,13 +35,13 @@ describe('searchDayLogs', () => {
         expect(await search(text)).toEqual([])
     })
 
-    it('leaves out other hikes when given one', async () => {
+    it('excludes other hikes when hikeId is set', async () => {
         const { database, search } = await createJournal()
 
         expect(await search('wet', { hikeId: (await createHike(database)).id })).toEqual([])
     })
 
-    it('follows an edit made after an earlier search', async () => {
+    it('reindexes a log that is edited after a search', async () => {
         const { database, dayLog, search } = await createJournal()
         await search('wet')
 
@@ -51,7 +51,7 @@ describe('searchDayLogs', () => {
         expect(await search('dry')).toHaveLength(1)
     })
 
-    it('leaves out a deleted day', async () => {
+    it('excludes a deleted day', async () => {
         const { database, dayLog, search } = await createJournal()
 
         await deleteRecord(database, 'dayLog', dayLog.id)

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest'
+import { planText } from '@/test/csvFixtures'
 import { createExportFileName, exportDayLogs } from '../exportDayLogs'
 import type { CsvDayLog } from '../types'
-import { planText } from './importHelpers'
 
 function buildDayLog(overrides: Partial<CsvDayLog>): CsvDayLog {
     const emptyFields = { startMile: null, endMile: null, campName: null, notes: '' }

@@ -1,6 +1,6 @@
 import Papa from 'papaparse'
 import { describe, expect, it } from 'vitest'
-import { planText, readSample } from './importHelpers'
+import { planText, readSample } from '@/test/csvFixtures'
 
 const EXPECTED_DAYS = [
     { date: '2026-04-14', miles: 11.4 },
@@ -66,7 +66,7 @@ describe('import samples', () => {
         ])
     })
 
-    it('asks about an ambiguous date instead of guessing', () => {
+    it('reports an ambiguous date and imports nothing', () => {
         expect(planText(readSample('ambiguous-date'))).toMatchObject({
             dayLogs: [],
             ambiguousDate: { rowNumber: 2, monthFirst: '2026-04-05', dayFirst: '2026-05-04' },

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest'
-import { planText, readSample } from './importHelpers'
+import { planText, readSample } from '@/test/csvFixtures'
 
 const listMiles = (text: string) => planText(text).dayLogs.map((dayLog) => dayLog.miles)
 const listDates = (text: string) => planText(text).dayLogs.map((dayLog) => dayLog.date)
@@ -29,7 +29,7 @@ describe('dates', () => {
         expect(listDates('Date,Miles\nDec 31,5\nJan 1,5')).toEqual(['2025-12-31', '2026-01-01'])
     })
 
-    it('keeps dates without a year out of the future', () => {
+    it('infers the previous year for a date that would be in the future', () => {
         expect(listDates('Date,Miles\nAug 3,5')).toEqual(['2025-08-03'])
     })
 })
@@ -61,7 +61,7 @@ describe('distances', () => {
 })
 
 describe('columns', () => {
-    it('reads an End column of place names as the camp', () => {
+    it('reads an End column of location names as the camp', () => {
         const [dayLog] = planText('Date,Start,End,Miles\n2026-04-14,Springer,Hawk Mountain,8.1').dayLogs
 
         expect(dayLog).toMatchObject({ campName: 'Hawk Mountain', startMile: null, miles: 8.1 })

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest'
+import { readText } from '@/test/csvFixtures'
 import { MAX_IMPORT_BYTES, readCsvTable } from '../readTable'
-import { readText } from './importHelpers'
 
 const createRows = (rowCount: number) => `Date,Miles\n${'2026-04-14,0\n'.repeat(rowCount)}`
 

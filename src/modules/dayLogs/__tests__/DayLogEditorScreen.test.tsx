@@ -7,7 +7,7 @@ import { upsertRows } from '@/db/sql'
 import { createId } from '@/domain/ids'
 import { createDayLog, createHike } from '@/test/builders'
 import { renderApp } from '@/test/renderApp'
-import { getButton, renderEditor, TODAY, waitUntilClosed } from './editorHelpers'
+import { getButton, renderEditor, TODAY, waitUntilClosed } from './renderEditor'
 
 const YESTERDAY = '2026-05-19'
 
@@ -73,7 +73,7 @@ describe('Day Log Editor', () => {
         expect(await screen.findByText(/at most 60 mi, and you already logged 40.0 mi/)).toBeOnTheScreen()
     })
 
-    it('takes kilometers from a hiker who uses them', async () => {
+    it('converts input to miles when the unit is kilometers', async () => {
         const editor = await renderEditor(({ database }) => updateProfile(database, { distanceUnit: 'km' }))
 
         await editor.typeText('Kilometers', '23,5')
@@ -130,7 +130,7 @@ describe('Day Log Editor', () => {
         expect((await getRecord(account.database, 'hike', seeded.id)).status).toBe('active')
     })
 
-    it('says so when the day no longer exists', async () => {
+    it('shows a not-found state for an unknown day', async () => {
         await renderApp({ path: `/day-editor?dayLogId=${createId()}` })
 
         expect(await screen.findByText('This day is no longer here')).toBeOnTheScreen()

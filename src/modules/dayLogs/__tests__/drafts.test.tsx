@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native'
 import { renderRouter } from 'expo-router/testing-library'
 import { createAccountManager } from '@/data/account/accountManager'
 import { AppServices } from '@/modules/core/session/AppServices'
-import { renderEditor, TODAY, waitUntilClosed } from './editorHelpers'
+import { renderEditor, TODAY, waitUntilClosed } from './renderEditor'
 
 type Editor = Awaited<ReturnType<typeof renderEditor>>
 
@@ -50,7 +50,7 @@ describe('day log drafts', () => {
         expect(screen.getByRole('button', { name: 'Photo 1' })).toBeOnTheScreen()
     })
 
-    it("leads from the next day's editor to the unsaved day", async () => {
+    it("opens the draft from the next day's editor", async () => {
         const editor = await renderEditorWithDraft()
         restartApp(editor, `/day-editor?hikeId=${editor.seeded.id}&date=2026-05-21`)
 

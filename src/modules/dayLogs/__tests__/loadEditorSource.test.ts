@@ -60,7 +60,7 @@ describe('loadEditorSource', () => {
         expect((await openDate('2026-05-20')).draft?.values.notes).toBe('Draft')
     })
 
-    it('points to the draft of another date', async () => {
+    it('returns the draft of another date as otherDraft', async () => {
         const { dayLogId } = await createDraft('2026-05-19')
 
         expect((await openDate('2026-05-20')).otherDraft).toEqual({ dayLogId, date: '2026-05-19' })

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 import { buildPhotoAttachment, createDayLog } from '@/test/builders'
 import { renderApp } from '@/test/renderApp'
-import { renderEditor, waitUntilClosed } from './editorHelpers'
+import { renderEditor, waitUntilClosed } from './renderEditor'
 
 const renderEditorWithPhotos = (length: number) =>
     renderEditor(({ database }, hikeId) =>
@@ -22,7 +22,7 @@ describe('day log photos', () => {
         expect(await editor.listPhotos()).toMatchObject([{ uploadState: 'pending' }])
     })
 
-    it('stops at six photos', async () => {
+    it('limits a day to six photos', async () => {
         const editor = await renderEditorWithPhotos(4)
         editor.adapters.imagePicker.pickFromLibrary.mockResolvedValue({ status: 'picked', uris: ['a', 'b', 'c'] })
 
@@ -73,7 +73,7 @@ describe('photo viewer', () => {
         expect(screen.getByText('2 of 2')).toBeOnTheScreen()
     })
 
-    it('says so when there is no photo', async () => {
+    it('shows a not-found state without photos', async () => {
         await renderApp({ path: '/photo-viewer?dayLogId=unknown' })
 
         expect(await screen.findByText('This photo is no longer here')).toBeOnTheScreen()

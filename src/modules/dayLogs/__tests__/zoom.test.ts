@@ -14,7 +14,7 @@ describe('photo zoom', () => {
         expect(clampOffset(50, 300, 800)).toBe(0)
     })
 
-    it('keeps the point under the fingers in place', () => {
+    it('keeps the focal point fixed', () => {
         expect(calculateZoomedOffset(0, 100, 2)).toBe(-100)
     })
 })

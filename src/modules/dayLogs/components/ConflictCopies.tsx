@@ -23,7 +23,7 @@ export function ConflictCopies({ form, dayLogId }: Props) {
     if (!copy) return null
 
     const keepNotes = (keptNotes: string) =>
-        form.change({ notes: keptNotes, resolvedConflictCopyIds: [...resolvedConflictCopyIds, copy.id] })
+        form.updateValues({ notes: keptNotes, resolvedConflictCopyIds: [...resolvedConflictCopyIds, copy.id] })
 
     return (
         <Card>

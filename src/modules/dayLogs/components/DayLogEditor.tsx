@@ -46,17 +46,17 @@ export function DayLogEditor({ source }: { source: EditorSource }) {
     function removePhoto({ id }: PhotoAttachment) {
         setPhotos(photos.filter((photo) => photo.id !== id))
         const isSaved = saved.photos.some((photo) => photo.id === id)
-        if (isSaved) form.change({ removedPhotoIds: [...values.removedPhotoIds, id] })
+        if (isSaved) form.updateValues({ removedPhotoIds: [...values.removedPhotoIds, id] })
     }
 
     return (
         <FormScreen
             title={t('editor.title', { dayNumber })}
-            onCancel={actions.cancel}
+            onCancel={actions.cancelEditing}
             error={actions.errorMessage}
             primaryAction={{
                 label: t('editor.save'),
-                onPress: actions.save,
+                onPress: actions.saveDay,
                 isLoading: actions.isSaving,
                 disabled: picker.isBusy,
             }}
@@ -72,7 +72,7 @@ export function DayLogEditor({ source }: { source: EditorSource }) {
                     variant="plainDanger"
                     icon="trash-can-outline"
                     label={t('delete.action')}
-                    onPress={actions.remove}
+                    onPress={actions.deleteDay}
                 />
             )}
         </FormScreen>

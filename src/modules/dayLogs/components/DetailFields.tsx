@@ -31,7 +31,7 @@ export function DetailFields({ form, source, autoFocusEndMarker }: Props) {
             label: t(`fields.${field}.${unit}`),
             ref: form.registerInput(field),
             value: form.values[field],
-            onChangeText: (text: string) => form.change({ [field]: text }),
+            onChangeText: (text: string) => form.updateValues({ [field]: text }),
             onBlur: () => form.trigger(field),
             error: form.getError(field),
             placeholder: t('fields.optional'),
@@ -49,7 +49,7 @@ export function DetailFields({ form, source, autoFocusEndMarker }: Props) {
                 today={today}
                 minimumDate={MIN_CALENDAR_DATE}
                 maximumDate={today}
-                onChange={(selectedDate) => form.change({ date: selectedDate })}
+                onChange={(selectedDate) => form.updateValues({ date: selectedDate })}
                 error={form.getError('date')}
             />
             <FieldRow
@@ -70,7 +70,7 @@ export function DetailFields({ form, source, autoFocusEndMarker }: Props) {
                         isCompact
                         icon="swap-vertical"
                         label={t(isDescending ? 'fields.countUp' : 'fields.countDown')}
-                        onPress={() => form.change({ isDescending: !isDescending })}
+                        onPress={() => form.updateValues({ isDescending: !isDescending })}
                         style={styles.fix}
                     />
                 ) : null}
@@ -79,7 +79,7 @@ export function DetailFields({ form, source, autoFocusEndMarker }: Props) {
                 ref={form.registerInput('campName')}
                 label={t('fields.camp')}
                 value={form.values.campName}
-                onChangeText={(campName) => form.change({ campName })}
+                onChangeText={(campName) => form.updateValues({ campName })}
                 error={form.getError('campName')}
                 placeholder={t('fields.optional')}
                 autoCapitalize="words"

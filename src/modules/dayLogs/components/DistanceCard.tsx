@@ -42,8 +42,8 @@ export function DistanceCard({ form, autoFocus }: Props) {
                         value={text}
                         placeholder={placeholder}
                         placeholderTextColor={colors.outline}
-                        onChangeText={(typedText) => form.change({ distance: typedText })}
-                        onBlur={() => distance === '' && form.change({ distance: null })}
+                        onChangeText={(typedText) => form.updateValues({ distance: typedText })}
+                        onBlur={() => distance === '' && form.updateValues({ distance: null })}
                         inputMode="decimal"
                         maxLength={6}
                         selectTextOnFocus
@@ -69,7 +69,7 @@ export function DistanceCard({ form, autoFocus }: Props) {
                     variant="plain"
                     isCompact
                     label={t('distance.useMarkers', { distance: formatDistance(markerMiles, unit) })}
-                    onPress={() => form.change({ distance: null })}
+                    onPress={() => form.updateValues({ distance: null })}
                     style={styles.reset}
                 />
             )}

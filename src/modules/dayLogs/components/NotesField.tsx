@@ -15,7 +15,7 @@ export function NotesField({ form }: { form: DayLogForm }) {
             ref={form.registerInput('notes')}
             label={t('fields.notes')}
             value={notes}
-            onChangeText={(text) => form.change({ notes: text })}
+            onChangeText={(text) => form.updateValues({ notes: text })}
             placeholder={t('fields.notesPlaceholder')}
             counter={t('fields.notesCounter', { length, limit: MAX_NOTES_LENGTH })}
             error={length > MAX_NOTES_LENGTH ? describeValidationMessage('notesTooLong') : undefined}

@@ -19,9 +19,9 @@ import type { DayLogForm } from './useDayLogForm'
 type Editor = { source: EditorSource; form: DayLogForm; photos: PhotoAttachment[]; draft: DraftHandle }
 
 type DayLogActions = {
-    save: () => void
-    remove: () => void
-    cancel: () => void
+    saveDay: () => void
+    deleteDay: () => void
+    cancelEditing: () => void
     isSaving: boolean
     errorMessage: string | null
 }
@@ -63,7 +63,7 @@ export function useDayLogActions({ source, form, photos, draft }: Editor): DayLo
         }
     }
 
-    async function remove(): Promise<void> {
+    async function deleteDay(): Promise<void> {
         const isConfirmed = await confirm({
             title: t('delete.title'),
             message: t('delete.message'),
@@ -82,9 +82,9 @@ export function useDayLogActions({ source, form, photos, draft }: Editor): DayLo
     }
 
     return {
-        save: () => form.submit(saveValues),
-        remove,
-        cancel: router.back,
+        saveDay: () => form.submit(saveValues),
+        deleteDay,
+        cancelEditing: router.back,
         isSaving: saveMutation.isPending || saveMutation.isSuccess,
         errorMessage,
     }

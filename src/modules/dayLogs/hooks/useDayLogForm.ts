@@ -3,7 +3,7 @@ import { useRef, useState } from 'react'
 import { type UseFormReturn, useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import type { TextInput } from 'react-native'
-import { formatDistance, getMaxDailyDistance } from '@/domain/distance'
+import { formatDailyLimit, formatDistance } from '@/domain/distance'
 import type { Payload } from '@/domain/records'
 import { describeValidationMessage } from '@/modules/core/formatting/describeValidationMessage'
 import { playHaptic } from '@/modules/core/haptics'
@@ -24,7 +24,7 @@ export type DayLogForm = Pick<Form, 'trigger'> & {
     submit: (onValid: (values: Payload<'dayLog'>) => Promise<void>) => void
     values: DayLogFormValues
     distances: FormDistances
-    change: (changes: Partial<DayLogFormValues>) => void
+    updateValues: (changes: Partial<DayLogFormValues>) => void
     getError: (field: Field) => string | undefined
     /** Shows that the date's other logs, which total `loggedMiles`, leave no room for this distance. */
     setDateLimitError: (loggedMiles: number) => void
@@ -38,9 +38,9 @@ export function useDayLogForm({ original, saved, draft }: EditorSource): DayLogF
     const values = useWatch({ control: form.control }) as DayLogFormValues
     const { errors } = form.formState
     const { unit } = values
-    const limit = `${getMaxDailyDistance(unit)} ${unit}`
+    const limit = formatDailyLimit(unit)
 
-    function change(changes: Partial<DayLogFormValues>): void {
+    function updateValues(changes: Partial<DayLogFormValues>): void {
         for (const [field, value] of Object.entries(changes)) form.setValue(field as Field, value)
         // The markers and the distance depend on each other, so a change can resolve another field's error.
         const invalidFields = Object.keys(errors) as Field[]
@@ -83,7 +83,7 @@ export function useDayLogForm({ original, saved, draft }: EditorSource): DayLogF
     return {
         values,
         distances,
-        change,
+        updateValues,
         getError,
         setDateLimitError,
         registerInput,

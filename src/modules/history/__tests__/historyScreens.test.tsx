@@ -5,14 +5,14 @@ import { buildPhotoAttachment, createDayLog, createHike } from '@/test/builders'
 import { renderApp } from '@/test/renderApp'
 
 /** Renders `path`, with `:id` replaced, for an active hike with logs on May 17 and 19. */
-function renderHike(path: string, seedMore?: (database: Database, hikeId: string) => Promise<unknown>) {
+function renderHike(path: string, seedExtraRecords?: (database: Database, hikeId: string) => Promise<unknown>) {
     return renderApp({
         isOnline: false,
         async seed({ database }) {
             const { id } = await createHike(database, { status: 'active' })
             await createDayLog(database, id, { date: '2026-05-17', campName: 'Café Meadow', notes: 'Saw a bear' })
             await createDayLog(database, id, { date: '2026-05-19', miles: 0 })
-            await seedMore?.(database, id)
+            await seedExtraRecords?.(database, id)
             return id
         },
         getPath: (id) => path.replace(':id', id),
@@ -60,7 +60,7 @@ describe('Search', () => {
         expect(await screen.findByDisplayValue('Saw a bear')).toBeOnTheScreen()
     })
 
-    it('widens to all hikes', async () => {
+    it('searches all hikes on request', async () => {
         const { user } = await renderHike('/search?hikeId=:id', createOtherHike)
         await user.type(await screen.findByLabelText('Search notes and camps'), 'moose')
         await screen.findByText('Nothing matches “moose”')
@@ -70,7 +70,7 @@ describe('Search', () => {
         expect(await screen.findByRole('button', { name: /Long Trail/ })).toBeOnTheScreen()
     })
 
-    it('leaves out a deleted hike', async () => {
+    it('excludes a deleted hike', async () => {
         const { user } = await renderHike('/search', async (database) =>
             deleteRecord(database, 'hike', await createOtherHike(database))
         )

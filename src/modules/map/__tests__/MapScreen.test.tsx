@@ -15,7 +15,7 @@ jest.spyOn(Marker.prototype, 'redraw').mockImplementation()
 const listPinLabels = () => screen.UNSAFE_queryAllByType(Marker).map(({ props }) => props.accessibilityLabel)
 const getCameraRegion = () => animateToRegion.mock.lastCall[0]
 
-/** Plays the part of the native map, which reports the region once the camera has stopped. */
+/** Simulates the native map, which reports the region once the camera has stopped. */
 function finishCameraMove(region = getCameraRegion(), isGesture = false) {
     act(() => screen.UNSAFE_getByType(MapView).props.onRegionChangeComplete(region, { isGesture }))
 }
@@ -49,7 +49,7 @@ it('uses the Google provider', async () => {
     expect(screen.UNSAFE_getByType(MapView).props.provider).toBe('google')
 })
 
-it('says that there are no recent shares', async () => {
+it('shows an empty state without pings', async () => {
     await renderMap()
 
     expect(screen.getByText('No recent shares from people you follow')).toBeOnTheScreen()
@@ -92,7 +92,7 @@ it('fits pins on both sides of the antimeridian without spanning the globe', asy
     expect(getCameraRegion().longitudeDelta).toBeLessThan(0.3)
 })
 
-it('leaves the camera alone after a gesture', async () => {
+it('does not move the camera after a gesture', async () => {
     await renderMap({ hikers: [sparrow], pings: [buildPing(sparrow)] })
     finishCameraMove({ ...getCameraRegion(), latitude: 40 }, true)
     animateToRegion.mockClear()
@@ -177,7 +177,7 @@ it('filters and dates the cached pins offline', async () => {
     expect(screen.getByText(/^Last updated/)).toBeOnTheScreen()
 })
 
-it('does not call the distance of an earlier day today’s', async () => {
+it('omits the distance of a response cached on an earlier day', async () => {
     const { adapters } = await renderMap({ hikers: [sparrow], pings: [buildPing(sparrow)] })
     act(() => adapters.connectivity.setConnected(false))
 

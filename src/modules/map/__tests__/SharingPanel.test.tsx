@@ -97,7 +97,7 @@ it('says that an offline change waits for the next sync', async () => {
     expect(await screen.findByText(/takes effect for others at the next sync/)).toBeOnTheScreen()
 })
 
-it('counts the pings that wait for signal', async () => {
+it('shows the count of queued pings', async () => {
     const { location } = await openRecordingPanel({ isOnline: false })
 
     act(() => location.emitPosition())

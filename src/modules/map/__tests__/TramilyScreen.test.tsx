@@ -46,7 +46,7 @@ it.each([
     expect(router.getPathname()).toBe(expectedPath)
 })
 
-it('leads from the empty state to People', async () => {
+it('opens People from the empty state', async () => {
     const { user, router } = await renderDashboard([])
 
     await user.press(await screen.findByRole('button', { name: 'Find hikers' }))
@@ -54,7 +54,7 @@ it('leads from the empty state to People', async () => {
     expect(router.getPathname()).toBe('/people')
 })
 
-it('says that it needs signal when nothing is cached', async () => {
+it('shows the offline state when nothing is cached', async () => {
     await renderDashboard([sparrow], { isOnline: false })
 
     expect(await screen.findByText('Your tramily appears once you have signal.')).toBeOnTheScreen()

@@ -13,18 +13,18 @@ export function BlockDialog({ trailName, onBlock, onClose }: Props) {
     const { t } = useTranslation(['people', 'common'])
     const isPublic = usePrivacy().profileVisibility === 'public'
     const showError = useErrorDialog()
-    const goPrivate = useLocalMutation((database) => updatePrivacy(database, { profileVisibility: 'private' }), {
+    const privacyMutation = useLocalMutation((database) => updatePrivacy(database, { profileVisibility: 'private' }), {
         onError: showError,
     })
 
-    function block() {
+    function blockHiker() {
         onClose()
         onBlock()
     }
 
-    function blockAndGoPrivate() {
-        goPrivate.mutate()
-        block()
+    function blockAndSetPrivate() {
+        privacyMutation.mutate()
+        blockHiker()
     }
 
     return (
@@ -33,11 +33,11 @@ export function BlockDialog({ trailName, onBlock, onClose }: Props) {
             message={t(isPublic ? 'block.publicMessage' : 'block.message')}
             onDismiss={onClose}
         >
-            {isPublic && <Button variant="danger" label={t('block.andGoPrivate')} onPress={blockAndGoPrivate} />}
+            {isPublic && <Button variant="danger" label={t('block.andGoPrivate')} onPress={blockAndSetPrivate} />}
             <Button
                 variant={isPublic ? 'plainDanger' : 'danger'}
                 label={t(isPublic ? 'block.only' : 'block.confirm')}
-                onPress={block}
+                onPress={blockHiker}
             />
             <Button variant="neutral" label={t('common:actions.cancel')} onPress={onClose} />
         </Dialog>

@@ -69,7 +69,7 @@ export function ConnectionList({ kind }: { kind: 'follows' | 'followers' }) {
     )
 }
 
-export function SearchResults({ text }: { text: string }) {
+export function HikerSearchResults({ text }: { text: string }) {
     const { t } = useTranslation('people')
     return (
         <HikerList

@@ -9,7 +9,7 @@ import { Screen } from '@/modules/core/components/Screen'
 import { SearchField } from '@/modules/core/components/SearchField'
 import { SegmentedControl } from '@/modules/core/components/SegmentedControl'
 import { GhostList } from '../components/GhostList'
-import { ConnectionList, SearchResults } from '../components/HikerList'
+import { ConnectionList, HikerSearchResults } from '../components/HikerList'
 
 const SEGMENTS = ['follows', 'followers', 'ghosts'] as const
 
@@ -29,7 +29,7 @@ export function PeopleScreen() {
     )
 
     function renderList() {
-        if (trimmedText !== '') return <SearchResults text={trimmedText} />
+        if (trimmedText !== '') return <HikerSearchResults text={trimmedText} />
         return segment === 'ghosts' ? <GhostList /> : <ConnectionList key={segment} kind={segment} />
     }
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import type { ImportPlan } from '@/domain/csv/planImport'
 import type { ImportSettings } from '@/domain/csv/types'
+import { DISTANCE_UNITS } from '@/domain/distance'
 import { Group } from '@/modules/core/components/Group'
 import { GroupTitle } from '@/modules/core/components/GroupLabels'
 import { Icon } from '@/modules/core/components/Icon'
@@ -11,11 +12,10 @@ import { SegmentedControl } from '@/modules/core/components/SegmentedControl'
 import { formatDate } from '@/modules/core/formatting/dates'
 
 const DATE_ORDERS = ['monthFirst', 'dayFirst'] as const
-const UNITS = ['mi', 'km'] as const
 
 type Props = { plan: ImportPlan; settings: ImportSettings; onChange: (changes: Partial<ImportSettings>) => void }
 
-/** Asks for what the file does not say: the order of day and month, the year and the unit. */
+/** Asks for the settings that the file does not determine: the order of day and month, the year and the unit. */
 export function ImportQuestions({ plan, settings, onChange }: Props) {
     const { t } = useTranslation('transfer')
     const { ambiguousDate } = plan
@@ -71,7 +71,7 @@ export function ImportQuestions({ plan, settings, onChange }: Props) {
                     <GroupTitle>{t('unit.title')}</GroupTitle>
                     <SegmentedControl
                         label={t('unit.title')}
-                        options={UNITS.map((value) => ({ value, label: t(`unit.${value}`) }))}
+                        options={DISTANCE_UNITS.map((value) => ({ value, label: t(`unit.${value}`) }))}
                         value={settings.unit}
                         onChange={(unit) => onChange({ unit })}
                     />

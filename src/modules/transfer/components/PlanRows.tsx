@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import type { CsvDayLog, RowProblem, SkippedRow } from '@/domain/csv/types'
-import { getMaxDailyDistance } from '@/domain/distance'
+import { formatDailyLimit } from '@/domain/distance'
 import { toWalkingOrder } from '@/domain/markers'
 import { Icon } from '@/modules/core/components/Icon'
 import { Row } from '@/modules/core/components/Row'
@@ -22,7 +22,7 @@ export function ProblemRows({ problems, isSkipped, onSkipChange }: ProblemProps)
         if (code !== 'overDailyLimit') return t(`problems.${code}`, { value: truncateCell(value) })
         return t('problems.overDailyLimit', {
             distance: formatDistance(Number(value)),
-            limit: `${getMaxDailyDistance(unit)} ${unit}`,
+            limit: formatDailyLimit(unit),
         })
     }
 

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs'
-import { detectImportSettings, planImport } from '../planImport'
-import { readCsvTable } from '../readTable'
-import type { ImportSettings } from '../types'
+import { detectImportSettings, planImport } from '@/domain/csv/planImport'
+import { readCsvTable } from '@/domain/csv/readTable'
+import type { ImportSettings } from '@/domain/csv/types'
 
 export const readSample = (name: string) => readFileSync(`fixtures/import/${name}.csv`, 'utf8')
 
