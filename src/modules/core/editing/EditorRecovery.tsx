@@ -4,6 +4,7 @@ import type { ImagePickerAdapter } from '@/adapters/imagePicker'
 import type { Account } from '@/data/account/account'
 import { getDeviceSetting, setDeviceSetting } from '@/db/repositories/deviceSettings'
 import { findDraft, saveDraft } from '@/db/repositories/drafts'
+import { MAX_PHOTOS_PER_DAY } from '@/domain/schemas'
 import { useAccount } from '../session/useAccount'
 import { useAdapters } from '../session/useAdapters'
 
@@ -17,6 +18,7 @@ async function recoverPickedPhotos({ database, photos }: Account, imagePicker: I
 
     try {
         for (const uri of await imagePicker.getPendingUris()) {
+            if (!request.replacesPhotos && draft.photos.length >= MAX_PHOTOS_PER_DAY) break
             const photo = await photos.importImage(uri)
             draft = { ...draft, photos: request.replacesPhotos ? [photo] : [...draft.photos, photo] }
             await saveDraft(database, request.draftKey, draft)

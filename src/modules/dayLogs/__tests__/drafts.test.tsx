@@ -50,6 +50,19 @@ describe('day log drafts', () => {
         expect(screen.getByRole('button', { name: 'Photo 1' })).toBeOnTheScreen()
     })
 
+    it('recovers at most six photos from a library picker that ignores the selection limit', async () => {
+        const editor = await renderEditorWithDraft()
+        const { imagePicker } = editor.adapters
+        imagePicker.pickFromLibrary.mockReturnValue(new Promise(() => undefined))
+        imagePicker.getPendingUris.mockResolvedValue(Array(7).fill('file:///library.jpg'))
+        await editor.pressButton('Library')
+        await waitFor(() => expect(imagePicker.pickFromLibrary).toHaveBeenCalled())
+
+        restartApp(editor, '/')
+
+        expect(await screen.findByText('Photos · 6 of 6')).toBeOnTheScreen()
+    })
+
     it("opens the draft from the next day's editor", async () => {
         const editor = await renderEditorWithDraft()
         restartApp(editor, `/day-editor?hikeId=${editor.seeded.id}&date=2026-05-21`)

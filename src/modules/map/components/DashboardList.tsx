@@ -30,7 +30,7 @@ export function DashboardList({ hikers, updatedAt, onRefresh }: Props) {
     const now = useCurrentTime()
     const contentStyle = useContentStyle({ hasBottomBar: true })
     const refreshControl = useRefreshControl(onRefresh)
-    const openPeople = () => router.push('/people')
+    const openPeople = () => router.navigate('/people')
     const sections = SECTION_KEYS.map((key) => ({
         key,
         data: hikers.filter((hiker) => getSectionKey(hiker) === key),

@@ -38,7 +38,7 @@ export function DashboardRow({ hiker, now }: { hiker: DashboardHiker; now: Date 
             onPress={() =>
                 latestPing
                     ? router.navigate({ pathname: '/map', params: { userId } })
-                    : router.push(`/hikers/${userId}`)
+                    : router.navigate(`/hikers/${userId}`)
             }
         />
     )

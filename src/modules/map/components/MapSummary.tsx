@@ -21,7 +21,7 @@ export function MapSummary({ query, onOpenList }: Props) {
                 title={t('empty.title')}
                 subtitle={t('findHikers')}
                 hasChevron
-                onPress={() => router.push('/people')}
+                onPress={() => router.navigate('/people')}
             />
         )
     }

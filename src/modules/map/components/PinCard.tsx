@@ -37,7 +37,7 @@ export function PinCard({ track, ping }: Props) {
                     {t('profile')}
                 </Text>
             }
-            onPress={() => router.push(`/hikers/${track.hiker.userId}`)}
+            onPress={() => router.navigate(`/hikers/${track.hiker.userId}`)}
         />
     )
 }

@@ -46,7 +46,7 @@ export function TrackList({ query, filterBar }: Props) {
                             <EmptyState
                                 icon="map-marker-outline"
                                 title={t('empty.title')}
-                                action={{ label: t('findHikers'), onPress: () => router.push('/people') }}
+                                action={{ label: t('findHikers'), onPress: () => router.navigate('/people') }}
                             />
                         }
                     />

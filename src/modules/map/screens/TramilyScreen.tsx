@@ -24,7 +24,7 @@ export function TramilyScreen() {
                     isFilled
                     icon="account-search-outline"
                     label={t('dashboard.people')}
-                    onPress={() => router.push('/people')}
+                    onPress={() => router.navigate('/people')}
                 />
             }
         >

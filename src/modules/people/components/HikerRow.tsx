@@ -64,7 +64,7 @@ export function HikerRow({ hiker }: { hiker: HikerSummary }) {
                 subtitle={incoming && t(`incoming.${incoming}`)}
                 numberOfLines={2}
                 action={button}
-                onPress={() => router.push(`/hikers/${hiker.userId}`)}
+                onPress={() => router.navigate(`/hikers/${hiker.userId}`)}
             />
             <Sheet title={trailName} isOpen={isSheetOpen && isFollowing} onClose={() => setIsSheetOpen(false)}>
                 <RelationshipGroup hiker={hiker} actions={actions} />
