@@ -60,5 +60,15 @@ const dark: Palette = {
 
 export const palettes: Record<ColorScheme, Palette> = { light, dark }
 
-/** Avatar backgrounds for both color schemes; the initials use `onHero`. */
-export const avatarColors = ['#2F6B4E', '#9A4D22', '#3C5E8C', '#6D4A87', '#7A6420', '#8F3B4C', '#256A73'] as const
+/** Avatar backgrounds for both color schemes; the initials use `onHero`. The web pages' CSS repeats them in order. */
+export const avatarColors = [
+    '#9A4D22',
+    '#8F3B4C',
+    '#7A6420',
+    '#565F6B',
+    '#256A73',
+    '#3C5E8C',
+    '#2F6B4E',
+    '#6D4A87',
+    '#9C3587',
+] as const

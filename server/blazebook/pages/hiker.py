@@ -13,6 +13,7 @@ from blazebook.accounts.trail_names import get_trail_name_key
 from blazebook.clock import get_current_time
 from blazebook.extensions import db
 from blazebook.logbook.models import Photo
+from blazebook.pages.avatars import get_avatar_color_index, get_initials
 from blazebook.pages.formatting import Formatter
 from blazebook.visibility import Access, can_view_photo
 
@@ -21,6 +22,7 @@ from blazebook.visibility import Access, can_view_photo
 class Hiker:
     trail_name: str
     initials: str
+    avatar_color_index: int
     avatar_photo_id: UUID | None
     bio: str | None
     status_message: str | None
@@ -42,20 +44,13 @@ def find_visible_photo(photo_id: UUID | None, access: Access) -> Photo | None:
     return photo if photo and photo.remote_key and can_view_photo(access, photo) else None
 
 
-def get_initials(trail_name: str) -> str:
-    """Return the first letters of the first two words, or the first two letters of a single word."""
-    words = [letters for word in trail_name.split() if (letters := "".join(filter(str.isalnum, word)))]
-    if not words:
-        return trail_name[:1]
-    return (words[0][0] + words[1][0] if len(words) > 1 else words[0][:2]).upper()
-
-
 def build_hiker(account: Account, access: Access) -> Hiker:
     profile = account.profile
     avatar = find_visible_photo(profile.avatar_photo_id, access)
     return Hiker(
         trail_name=profile.trail_name,
         initials=get_initials(profile.trail_name),
+        avatar_color_index=get_avatar_color_index(profile.trail_name),
         avatar_photo_id=avatar.id if avatar else None,
         bio=profile.bio,
         status_message=profile.status_message,

@@ -1,6 +1,7 @@
 import type { MapHiker, MapPing, PingList } from '@/data/api/socialTypes'
 import { type Coordinate, calculateDistanceM, calculateRegionWidthM, isNearRegion, type Region } from '@/domain/geo'
 import { type GroupFilter, isInTimeWindow, type TimeFilter } from '@/domain/mapFilters'
+import { assignDistinctColors, getAvatarColor } from '@/modules/core/components/avatarStyle'
 
 /** Consecutive pings that are farther apart belong to separate routes. */
 const MAX_ROUTE_GAP_M = 400_000
@@ -12,6 +13,7 @@ const RECENT_TRACK_DURATION_MS = 7 * 24 * 3_600_000
 export interface Track {
     hiker: MapHiker
     isMine: boolean
+    color: string
     latestPing: MapPing
     /** Newest first. */
     earlierPings: MapPing[]
@@ -43,11 +45,20 @@ export function findMarkedPing(tracks: Track[], markerId: string | null): { trac
     return null
 }
 
+/** The viewer comes first and so keeps their own color. The order is independent of pings, so colors are stable. */
+function listNamesInColorOrder(hikers: MapHiker[], viewerId: string): string[] {
+    const getSortKey = ({ userId }: MapHiker) => (userId === viewerId ? '' : userId)
+    return [...hikers]
+        .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1))
+        .map(({ trailName }) => trailName)
+}
+
 /** Returns the most recently located hiker first. `pingList` can be a response for wider filters. */
 export function buildTracks(pingList: PingList, filters: MapFilters, viewerId: string, nowMs: number): Track[] {
     const isInGroup = (hiker: MapHiker) =>
         filters.group === 'following' || hiker.userId === viewerId || hiker.isTramily || hiker.markedMeTramily
     const hikersById = new Map(pingList.hikers.filter(isInGroup).map((hiker) => [hiker.userId, hiker]))
+    const colorsByName = assignDistinctColors(listNamesInColorOrder(pingList.hikers, viewerId))
     const tracksByHikerId = new Map<string, Track>()
 
     for (const ping of pingList.pings) {
@@ -58,7 +69,8 @@ export function buildTracks(pingList: PingList, filters: MapFilters, viewerId: s
             track.earlierPings.push(ping)
         } else {
             const isMine = hiker.userId === viewerId
-            tracksByHikerId.set(hiker.userId, { hiker, isMine, latestPing: ping, earlierPings: [] })
+            const color = colorsByName.get(hiker.trailName) ?? getAvatarColor(hiker.trailName)
+            tracksByHikerId.set(hiker.userId, { hiker, isMine, color, latestPing: ping, earlierPings: [] })
         }
     }
     return [...tracksByHikerId.values()]

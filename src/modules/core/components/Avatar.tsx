@@ -4,11 +4,11 @@ import { sizes } from '@/constants/layout'
 import { getAvatarColor, getInitials } from './avatarStyle'
 import { Text } from './Text'
 
-type Props = { name: string; source?: ImageSource | null; size?: number }
+type Props = { name: string; source?: ImageSource | null; size?: number; color?: string }
 
 /** Decorative. Shows initials until `source` has loaded, and when there is none. */
-export function Avatar({ name, source, size = sizes.iconTile }: Props) {
-    const frame = { width: size, height: size, borderRadius: size / 2, backgroundColor: getAvatarColor(name) }
+export function Avatar({ name, source, size = sizes.iconTile, color = getAvatarColor(name) }: Props) {
+    const frame = { width: size, height: size, borderRadius: size / 2, backgroundColor: color }
     return (
         <View aria-hidden style={[styles.avatar, frame]}>
             <Text

@@ -15,7 +15,7 @@ export function PingRow({ track, ping = track.latestPing, ...rowProps }: Props) 
     return (
         <Row
             {...rowProps}
-            leading={<HikerAvatar hiker={track.hiker} />}
+            leading={<HikerAvatar hiker={track.hiker} color={track.color} />}
             title={name}
             subtitle={details}
             numberOfLines={2}

@@ -11,16 +11,16 @@ const HIKER_FRAME_SIZE = 58
 const WAYPOINT_FRAME_SIZE = 32
 const AVATAR_SIZE = 38
 
-type HikerPinProps = { hiker: MapHiker; isSelected: boolean; onPhotoLoad: () => void }
+type HikerPinProps = { hiker: MapHiker; color: string; isSelected: boolean; onPhotoLoad: () => void }
 
-export function HikerPin({ hiker, isSelected, onPhotoLoad }: HikerPinProps) {
+export function HikerPin({ hiker, color, isSelected, onPhotoLoad }: HikerPinProps) {
     const { colors } = useTheme()
     const { data: uri } = usePhotoUri(hiker.avatarPhotoId ? { id: hiker.avatarPhotoId } : null, 'thumbnail')
     return (
         <View style={styles.hikerFrame}>
             <View style={[styles.halo, isSelected && { backgroundColor: colors.accent }]}>
                 <View style={[styles.disc, { borderColor: colors.onHero }]}>
-                    <Avatar name={hiker.trailName} size={AVATAR_SIZE} />
+                    <Avatar name={hiker.trailName} size={AVATAR_SIZE} color={color} />
                     {/* React Native's Image, which the map can draw into a snapshot on Android. */}
                     {uri ? <Image source={{ uri }} fadeDuration={0} onLoad={onPhotoLoad} style={styles.photo} /> : null}
                 </View>

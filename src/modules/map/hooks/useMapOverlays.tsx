@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next'
 import type { MapMarker, MapViewProps } from '@/adapters/mapView'
 import type { MapPing } from '@/data/api/socialTypes'
 import type { Region } from '@/domain/geo'
-import { getAvatarColor } from '@/modules/core/components/avatarStyle'
 import { useTheme } from '@/modules/core/theme/ThemeProvider'
 import { ClusterPin, HikerPin, WaypointPin } from '../components/Pins'
 import { findMarkedPing, getMarkerId, selectWaypoints, splitIntoRoutes, type Track, toCoordinate } from '../tracks'
@@ -31,7 +30,7 @@ export function useMapOverlays(
             const isLatest = ping === track.latestPing
             const isSelected = ping === selection?.ping
             const kind = isLatest ? 'hiker' : 'waypoint'
-            const color = track === routeTrack ? accent : getAvatarColor(track.hiker.trailName)
+            const color = track === routeTrack ? accent : track.color
             return {
                 id: getMarkerId(track, ping),
                 coordinate: toCoordinate(ping),
@@ -40,7 +39,12 @@ export function useMapOverlays(
                 zIndex: Z_INDEXES[isSelected ? 'selected' : kind],
                 renderContent: (requestRedraw) =>
                     isLatest ? (
-                        <HikerPin hiker={track.hiker} isSelected={isSelected} onPhotoLoad={requestRedraw} />
+                        <HikerPin
+                            hiker={track.hiker}
+                            color={track.color}
+                            isSelected={isSelected}
+                            onPhotoLoad={requestRedraw}
+                        />
                     ) : (
                         <WaypointPin color={color} isSelected={isSelected} />
                     ),

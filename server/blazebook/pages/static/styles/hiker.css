@@ -29,7 +29,16 @@
 .news-contact p { text-wrap: balance; }
 .news blockquote { flex: 1 1 380px; min-width: 0; padding-left: 16px; border-left: 3px solid var(--accent-soft); font: 600 clamp(1.0625rem, 3vw, 1.1875rem)/1.35 var(--font-display); }
 
-.avatar { display: grid; flex: none; place-items: center; width: 48px; height: 48px; border-radius: 50%; background: var(--accent); color: var(--on-accent); font-weight: 600; object-fit: cover; }
+.avatar { display: grid; flex: none; place-items: center; width: 48px; height: 48px; border-radius: 50%; background: var(--avatar); color: #ffffff; font-weight: 600; object-fit: cover; }
+.avatar-color-0 { --avatar: #9a4d22; }
+.avatar-color-1 { --avatar: #8f3b4c; }
+.avatar-color-2 { --avatar: #7a6420; }
+.avatar-color-3 { --avatar: #565f6b; }
+.avatar-color-4 { --avatar: #256a73; }
+.avatar-color-5 { --avatar: #3c5e8c; }
+.avatar-color-6 { --avatar: #2f6b4e; }
+.avatar-color-7 { --avatar: #6d4a87; }
+.avatar-color-8 { --avatar: #9c3587; }
 
 .layout, .stack { display: grid; grid-template-columns: minmax(0, 1fr); gap: 20px; }
 .layout { margin-top: 20px; }

@@ -45,9 +45,9 @@
 .map-dates { fill: var(--accent); font-size: 11px; font-weight: 600; }
 .map-route { fill: none; stroke: var(--accent); stroke-width: 3; stroke-linecap: round; stroke-dasharray: 0 6.5; }
 .map-dots { fill: var(--accent); stroke: var(--surface); stroke-width: 2; }
-.map-halo { fill: var(--accent); opacity: 0.18; }
-.map-marker { fill: var(--accent); stroke: var(--surface); stroke-width: 3; }
-.map .map-initials { fill: var(--on-accent); stroke: none; font-size: 12px; font-weight: 600; }
+.map-halo { fill: var(--avatar); opacity: 0.25; }
+.map-marker { fill: var(--avatar); stroke: #ffffff; stroke-width: 3; }
+.map .map-initials { fill: #ffffff; stroke: none; font-size: 12px; font-weight: 600; }
 .map-scale path { fill: none; stroke: var(--town); stroke-width: 1.5; }
 .map .map-scale text { fill: var(--town); stroke: none; font-size: 11px; }
 .map-locator-water { fill: var(--water); }

@@ -4,7 +4,7 @@
 <div class="card news" data-section="news">
     <div class="news-contact">
         {% if avatar_url %}<img class="avatar" src="{{ avatar_url }}" alt="">
-        {% else %}<span class="avatar" aria-hidden="true">{{ hiker.initials }}</span>{% endif %}
+        {% else %}<span class="avatar avatar-color-{{ hiker.avatar_color_index }}" aria-hidden="true">{{ hiker.initials }}</span>{% endif %}
         <div>
             {% if hiker.last_heard_at %}
             <p><strong>Last heard from {{ hiker.format.format_age(hiker.last_heard_at) }}</strong></p>

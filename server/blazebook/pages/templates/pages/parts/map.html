@@ -22,7 +22,7 @@
     <g class="map-dates">{% for label in map.date_labels %}{{ render_label(label) }}{% endfor %}</g>
     <path class="map-route" d="{{ map.route_path }}"/>
     <g class="map-dots">{% for x, y in map.dots %}<circle cx="{{ x }}" cy="{{ y }}" r="4.5"/>{% endfor %}</g>
-    <g transform="translate({{ map.marker | join(' ') }})">
+    <g class="avatar-color-{{ hiker.avatar_color_index }}" transform="translate({{ map.marker | join(' ') }})">
         <circle class="map-halo" r="26"/>
         <circle class="map-marker" r="17"/>
         <text class="map-initials" text-anchor="middle">{{ hiker.initials }}</text>
