@@ -68,11 +68,11 @@ it('shares the page of a public profile', async () => {
     expect(share).toHaveBeenCalledWith({ message: expect.stringContaining('/u/') })
 })
 
-it('offers private links instead of a page for a private profile', async () => {
+it('offers share links instead of a page for a private profile', async () => {
     const { user } = await renderResume()
 
     await user.press(await screen.findByRole('button', { name: 'Share your resume' }))
 
-    expect(screen.getByRole('button', { name: /Private links/ })).toBeOnTheScreen()
+    expect(screen.getByRole('button', { name: /Share links/ })).toBeOnTheScreen()
     expect(screen.queryByRole('button', { name: 'Share public page' })).not.toBeOnTheScreen()
 })

@@ -53,8 +53,8 @@ export function ShareSheet({ onClose }: { onClose: () => void }) {
             <Group>
                 <Row
                     icon="link-variant"
-                    title={t('share.privateLinks')}
-                    subtitle={t('share.privateLinksDescription')}
+                    title={t('share.shareLinks')}
+                    subtitle={t('share.shareLinksDescription')}
                     hasChevron
                     onPress={() => navigateTo('/account/share-links')}
                 />

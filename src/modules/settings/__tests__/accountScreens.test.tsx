@@ -52,7 +52,7 @@ describe('change password', () => {
 
     it('shows a wrong current password beside its field', async () => {
         await submitPasswordChange(() => createErrorResponse(403, 'wrong_password'))
-        expect(await screen.findByRole('alert')).toHaveTextContent('That isn’t your current password')
+        expect(await screen.findByRole('alert')).toHaveTextContent('That isn’t your current password.')
     })
 })
 

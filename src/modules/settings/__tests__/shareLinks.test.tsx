@@ -121,7 +121,7 @@ describe('editor', () => {
         const { user } = await openNewLinkEditor()
         fireEvent.changeText(screen.getByLabelText('Who is it for?'), 'a'.repeat(61))
         await user.press(screen.getByRole('button', { name: 'Create link' }))
-        expect(await screen.findByText('Use 60 characters or fewer')).toBeOnTheScreen()
+        expect(await screen.findByText('Use 60 characters or fewer.')).toBeOnTheScreen()
     })
 
     it("shows the server's refusal of a past date beside the field", async () => {
