@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import Svg, { Rect } from 'react-native-svg'
 import { spacing } from '@/constants/layout'
 import { durationsMs } from '@/constants/motion'
@@ -12,10 +12,12 @@ type Props = PropsWithChildren<{ overline: string; title: string; message: strin
 export const MEDAL_SIZE = 128
 const BURST_SIZE = 208
 const RAY_COUNT = 20
+const MIN_HEIGHT_FOR_THREE_LINES = 760
 
 /** The text of a celebration, below its medal (`children`) in a burst of trail blazes. */
 export function CelebrationHeading({ overline, title, message, children }: Props) {
     const { colors } = useTheme()
+    const titleLineCount = useWindowDimensions().height < MIN_HEIGHT_FOR_THREE_LINES ? 2 : 3
     const center = BURST_SIZE / 2
     return (
         <View style={styles.heading}>
@@ -49,7 +51,7 @@ export function CelebrationHeading({ overline, title, message, children }: Props
             <Text variant="overline" color="onHeroSecondary" align="center">
                 {overline}
             </Text>
-            <Text variant="largeTitle" color="onHero" role="heading" align="center" numberOfLines={3}>
+            <Text variant="largeTitle" color="onHero" role="heading" align="center" numberOfLines={titleLineCount}>
                 {title}
             </Text>
             <Text color="onHeroSecondary" align="center">

@@ -4,15 +4,17 @@ import { sizes, spacing } from '@/constants/layout'
 import { useIsLargeText } from '../hooks/useIsLargeText'
 import { FieldError } from './FieldError'
 import { Input, type InputProps } from './Input'
+import { NameInput } from './NameInput'
 import { Text } from './Text'
 
-export type FieldRowProps = InputProps & { label: string; error?: string; suffix?: string }
+export type FieldRowProps = InputProps & { label: string; error?: string; suffix?: string; wrapsText?: boolean }
 
 /** A row of a Group with its label on the left and its input on the right. */
-export function FieldRow({ label, error, suffix, style, ref, ...props }: FieldRowProps) {
+export function FieldRow({ label, error, suffix, wrapsText, style, ref, ...props }: FieldRowProps) {
     const isLargeText = useIsLargeText()
     const inputRef = useRef<TextInput>(null)
     useImperativeHandle(ref, () => inputRef.current as TextInput)
+    const ValueInput = wrapsText ? NameInput : Input
 
     return (
         <View>
@@ -26,7 +28,7 @@ export function FieldRow({ label, error, suffix, style, ref, ...props }: FieldRo
                     {label}
                 </Text>
                 <View style={[styles.value, !isLargeText && styles.inlineValue]}>
-                    <Input
+                    <ValueInput
                         ref={inputRef}
                         aria-label={label}
                         style={[styles.input, { textAlign: isLargeText ? 'left' : 'right' }, style]}

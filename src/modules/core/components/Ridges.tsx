@@ -23,5 +23,5 @@ export function Ridges({ height = 150 }: { height?: number }) {
 }
 
 const styles = StyleSheet.create({
-    container: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
+    container: { position: 'absolute', left: 0, right: 0, bottom: 0, maxHeight: '90%', pointerEvents: 'none' },
 })

@@ -78,6 +78,7 @@ export function DetailFields({ form, source, autoFocusEndMarker }: Props) {
             <FieldRow
                 ref={form.registerInput('campName')}
                 label={t('fields.camp')}
+                wrapsText
                 value={form.values.campName}
                 onChangeText={(campName) => form.updateValues({ campName })}
                 error={form.getError('campName')}

@@ -9,6 +9,7 @@ import { Group } from '@/modules/core/components/Group'
 import { Icon } from '@/modules/core/components/Icon'
 import { IconButton } from '@/modules/core/components/IconButton'
 import { Input } from '@/modules/core/components/Input'
+import { NameInput } from '@/modules/core/components/NameInput'
 import { Row } from '@/modules/core/components/Row'
 import { Text } from '@/modules/core/components/Text'
 import { useFieldProps } from '@/modules/core/hooks/useFieldProps'
@@ -55,7 +56,7 @@ function SectionRow({ form: { control, setFocus }, index, unit, onRemove }: RowP
     return (
         <View>
             <View style={[styles.row, isLargeText && styles.wrappingRow]}>
-                <Input
+                <NameInput
                     {...nameProps}
                     aria-label={t('editor.sectionName', { number })}
                     placeholder={t('editor.sectionNamePlaceholder')}

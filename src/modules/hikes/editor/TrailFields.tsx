@@ -71,6 +71,7 @@ export function TrailFields({ form, values }: { form: HikeForm; values: HikeForm
                 <FormFieldRow
                     control={control}
                     name="name"
+                    wrapsText
                     label={t('editor.name')}
                     placeholder={t('editor.namePlaceholder')}
                     autoCapitalize="words"

@@ -1,3 +1,4 @@
+import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet, View } from 'react-native'
@@ -80,6 +81,11 @@ export function HikerSearchResults({ text }: { text: string }) {
                     icon="account-search-outline"
                     title={t('search.emptyTitle', { text })}
                     message={t('search.emptyMessage')}
+                    action={{
+                        label: t('ghosts.add'),
+                        variant: 'secondary',
+                        onPress: () => router.navigate('/ghost-editor'),
+                    }}
                 />
             }
         />
