@@ -3,7 +3,7 @@ import { getField, openSeededHike, PHOTO_PATH, pickFiles } from '../steps/dayLog
 import { openHike } from '../steps/hikes'
 import { interceptSql } from '../steps/interceptSql'
 import { createHiker, pushRecords } from '../support/api'
-import { captureScreen } from '../support/captureScreen'
+import { captureScreen, waitForPhotos } from '../support/captureScreen'
 import { buildDayLog, buildHike, getDateDaysAgo } from '../support/records'
 import { expect, test } from '../support/test'
 
@@ -40,6 +40,7 @@ test('day log editor', async ({ device }) => {
 
     await device.restartApp()
     await page.getByRole('button', { name: 'Log today' }).click()
+    await waitForPhotos(page.getByRole('button', { name: /^Photo \d/ }), 2)
     await captureScreen(page, 'day-editor-restored-draft')
 
     await interceptSql(page, 'INSERT INTO dayLogs', 'diskFull')

@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test'
-import { confirmDialog, openTab, signIn, submitSignIn } from '../steps/account'
+import { confirmDialog, getSyncBadge, openTab, signIn, submitSignIn } from '../steps/account'
 import { logDay } from '../steps/dayLogs'
 import { openHike, selectDate, selectHikeAction, selectTrail, showSections } from '../steps/hikes'
+import { interceptSql } from '../steps/interceptSql'
 import { createHiker, pushRecords, updatePrivacy, updateProfile } from '../support/api'
-import { captureScreen } from '../support/captureScreen'
+import { captureScreen, waitForPhotos } from '../support/captureScreen'
 import { buildDayLog, buildHike, buildSection, getDateDaysAgo } from '../support/records'
-import { test } from '../support/test'
+import { expect, test } from '../support/test'
 
 const DEMO_PASSWORD = 'blazebook'
 const LONG_NAME = 'The long way round from Springer Mountain to Katahdin, with every blue blaze and side trail'
@@ -26,8 +27,12 @@ test('a hiker on day 38', async ({ device: { page } }) => {
 
     await openTab(page, 'Hikes')
     await openHike(page)
-    await page.locator('img[src^="blob:"]').nth(2).waitFor()
+    await waitForPhotos(page.getByRole('button', { name: /^Day 3[678],/ }), 3)
     await captureScreen(page, 'hike-detail-days')
+    await page.getByRole('button', { name: 'Log today' }).click()
+    await waitForPhotos(page.getByRole('button', { name: /^Photo \d/ }), 2)
+    await captureScreen(page, 'day-editor-saved')
+    await page.getByRole('button', { name: 'Cancel' }).click()
     await showSections(page)
     await captureScreen(page, 'hike-detail-sections')
     await page.getByRole('radio', { name: 'Pace' }).click()
@@ -70,6 +75,7 @@ test('a new account, offline', async ({ device }) => {
     await captureScreen(page, 'hike-detail-empty')
     await page.goBack()
     await page.getByRole('button', { name: 'Add hike' }).waitFor()
+    await expect(getSyncBadge(page)).toHaveAccessibleName(/waiting/)
     await captureScreen(page, 'hikes-offline')
     await page.goto('/hikes/unknown')
     await page.getByRole('button', { name: 'Recently deleted' }).waitFor()
@@ -116,6 +122,9 @@ test('long names in kilometers, before noon', async ({ device: { page } }) => {
     await openTab(page, 'Hikes')
     await openHike(page, 'International')
     await captureScreen(page, 'hike-detail-long-names')
+    await selectHikeAction(page, 'Edit hike')
+    await captureScreen(page, 'hike-editor-long-names')
+    await page.getByRole('button', { name: 'Cancel' }).click()
     await selectHikeAction(page, 'Mark hike complete')
     await confirmDialog(page, 'Mark complete')
     await page.getByText('Location sharing is paused').waitFor()
@@ -139,7 +148,6 @@ test('restoring on a new phone', async ({ device: { page } }) => {
     await page.goto('/sign-in')
     await submitSignIn(page, await createHiker())
 
-    await page.getByRole('progressbar', { name: 'Loading' }).waitFor()
     await captureScreen(page, 'hikes-loading')
 })
 
@@ -159,3 +167,22 @@ test('a failed database read', async ({ device }) => {
     await page.getByRole('button', { name: 'Retry' }).waitFor()
     await captureScreen(page, 'hikes-error')
 })
+
+for (const [state, outcome] of [
+    ['loading', 'pending'],
+    ['error', 'error'],
+] as const) {
+    test(`resume and hike detail: ${state}`, async ({ device: { page } }) => {
+        const hiker = await createHiker()
+        await pushRecords(hiker, [buildHike()])
+        await signIn(page, hiker)
+        await interceptSql(page, 'AS sectionName', outcome)
+        await interceptSql(page, 'ORDER BY sortIndex, id', outcome)
+
+        await openTab(page, 'Resume')
+        await captureScreen(page, `resume-${state}`)
+        await openTab(page, 'Hikes')
+        await page.getByRole('button', { name: 'Georgia to Maine' }).click()
+        await captureScreen(page, `hike-detail-${state}`)
+    })
+}

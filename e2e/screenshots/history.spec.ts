@@ -3,7 +3,7 @@ import { signIn } from '../steps/account'
 import { openSeededHike } from '../steps/dayLogs'
 import { openHike } from '../steps/hikes'
 import { interceptSql } from '../steps/interceptSql'
-import { captureScreen } from '../support/captureScreen'
+import { captureScreen, waitForPhotos } from '../support/captureScreen'
 import { buildDayLog, buildHike } from '../support/records'
 import { expect, test } from '../support/test'
 
@@ -47,15 +47,10 @@ test('history of the demo hike', async ({ device: { page } }) => {
     await page.goBack()
 
     await page.getByRole('button', { name: 'Photos' }).click()
-    const photo = page.getByRole('button', { name: /^Photo from/ }).nth(2)
-    await expect(
-        page
-            .getByRole('button', { name: /^Photo from/ })
-            .locator('img')
-            .nth(20)
-    ).toBeAttached()
+    const photos = page.getByRole('button', { name: /^Photo from/ })
+    await waitForPhotos(photos, 21)
     await captureScreen(page, 'photos-full')
-    await photo.click()
+    await photos.nth(2).click()
     await captureScreen(page, 'photo-viewer')
 })
 

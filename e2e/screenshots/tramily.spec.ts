@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test'
-import { confirmDialog, openTab, signIn } from '../steps/account'
+import { confirmDialog, openSetting, openTab, signIn } from '../steps/account'
 import { getField, PHOTO_PATH, pickFiles } from '../steps/dayLogs'
 import {
     closeSheet,
@@ -17,13 +17,13 @@ import {
     selectOption,
 } from '../steps/tramily'
 import { createHiker, pushRecords } from '../support/api'
-import { captureScreen } from '../support/captureScreen'
+import { captureScreen, waitForPhotos } from '../support/captureScreen'
 import { API_URL } from '../support/environment'
 import { buildDayLog, buildHike } from '../support/records'
 import { expect, test } from '../support/test'
 
 const DEMO_HIKER = { email: 'moss@example.com', password: 'blazebook' }
-const SOCIAL_ROUTES = new RegExp(`^${API_URL}/(pings|dashboard|follows)`)
+const SOCIAL_ROUTES = new RegExp(`^${API_URL}/(pings|dashboard|follows|share-links)`)
 
 /** Captures the page once it shows `text`. */
 async function captureWithText(page: Page, text: string | RegExp, name: string) {
@@ -52,6 +52,8 @@ test('map and dashboard with demo data', async ({ openDevice }) => {
     await captureWithText(page, 'Profile', 'map-selected')
     await device.goOffline()
     await captureWithText(page, /^Last updated/, 'map-offline')
+    await openTab(page, 'Tramily')
+    await captureScreen(page, 'tramily-offline')
 })
 
 test('people with demo data', async ({ device }) => {
@@ -65,6 +67,7 @@ test('people with demo data', async ({ device }) => {
     await selectOption(page, 'Followers')
     await captureWithText(page, /^Followers see/, 'people-followers')
     await selectOption(page, 'Trail Ghosts')
+    await waitForPhotos(page.locator('body'), 3)
     await captureWithText(page, /^Only you can see/, 'people-ghosts')
     await page.getByRole('button', { name: 'Edit my profile' }).click()
     await captureWithText(page, 'Save profile', 'profile-editor')
@@ -112,6 +115,12 @@ test('ghost editor', async ({ device: { page } }) => {
     await pickFiles(page, 'Camera', PHOTO_PATH)
     await expect(page.getByRole('button', { name: 'Remove photo' })).toBeVisible()
     await captureScreen(page, 'ghost-editor-full')
+    await page.evaluate(() => localStorage.setItem('preview.cameraPermission', 'denied'))
+    await page.getByRole('button', { name: 'Camera' }).click()
+    await page.getByRole('button', { name: 'Open Settings' }).scrollIntoViewIfNeeded()
+    await captureScreen(page, 'ghost-editor-camera-denied')
+    await page.getByRole('button', { name: 'Cancel' }).click()
+    await captureWithText(page, 'Discard your changes?', 'ghost-editor-discard')
 })
 
 test('sharing panel', async ({ openDevice }) => {
@@ -154,20 +163,35 @@ test('long names', async ({ device: { page } }) => {
 })
 
 const UNLOADED_STATES = {
-    loading: (page: Page) => page.route(SOCIAL_ROUTES, () => undefined),
-    error: (page: Page) => page.route(SOCIAL_ROUTES, (route) => route.abort()),
+    loading: (page: Page, routes: RegExp) => page.route(routes, () => undefined),
+    error: (page: Page, routes: RegExp) => page.route(routes, (route) => route.abort()),
     'offline-uncached': (page: Page) => page.context().setOffline(true),
 }
 
 for (const [state, enterState] of Object.entries(UNLOADED_STATES)) {
     test(`state ${state}`, async ({ device: { page } }) => {
         await signIn(page, await createHiker())
-        await enterState(page)
+        await enterState(page, SOCIAL_ROUTES)
         await openTab(page, 'Map')
         await captureScreen(page, `map-${state}`)
         await openTab(page, 'Tramily')
         await captureScreen(page, `tramily-${state}`)
         await openPeople(page)
         await captureScreen(page, `people-${state}`)
+        await page.goBack()
+        await openSetting(page, 'Share links')
+        await captureScreen(page, `share-links-${state}`)
+    })
+
+    test(`hiker profile in state ${state}`, async ({ device: { page } }) => {
+        const [viewer, owner] = await Promise.all([createHiker(), createHiker()])
+        await follow(viewer, owner, { isTramily: false })
+        await signIn(page, viewer)
+        await openPeople(page)
+        const row = page.getByRole('button', { name: new RegExp(`^${owner.trailName}`) })
+        await expect(row).toBeVisible()
+        await enterState(page, new RegExp(`^${API_URL}/hikers/`))
+        await row.click()
+        await captureScreen(page, `hiker-${state}`)
     })
 }

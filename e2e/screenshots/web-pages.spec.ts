@@ -1,5 +1,11 @@
 import type { Page } from '@playwright/test'
-import { APPALACHIAN_ROUTE, createPasswordResetUrl, createSharedHike, type Scenario } from '../steps/webPages'
+import {
+    APPALACHIAN_ROUTE,
+    createPasswordResetUrl,
+    createSharedHike,
+    renderServerErrorPage,
+    type Scenario,
+} from '../steps/webPages'
 import { captureScreen } from '../support/captureScreen'
 import { getDateDaysAgo } from '../support/records'
 import { test } from '../support/test'
@@ -125,4 +131,10 @@ test('message pages', async ({ page }) => {
     await capturePage(page, '/downloads/unknown', 'download-expired')
     await capturePage(page, '/reset-password/unknown', 'password-reset-expired')
     await capturePage(page, await createPasswordResetUrl(), 'password-reset')
+})
+
+test('server error page', async ({ page }) => {
+    const body = renderServerErrorPage()
+    await page.route('**/u/Moss', (route) => route.fulfill({ status: 500, contentType: 'text/html', body }))
+    await capturePage(page, '/u/Moss', 'server-error')
 })

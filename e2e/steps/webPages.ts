@@ -90,13 +90,29 @@ with app.app_context():
     print(create_reset_mail(find_account_by_email(sys.argv[1])).body)
 `
 
-/** Returns the link of a new hiker's password reset mail, which the development server only prints to its log. */
-export async function createPasswordResetUrl() {
-    const { email } = await createHiker()
-    const mailBody = execFileSync('.venv/bin/python', ['-c', PRINT_RESET_MAIL_SCRIPT, email], {
+const PRINT_ERROR_PAGE_SCRIPT = `
+from blazebook.pages.errors import render_error_page
+from dev.wsgi import app
+with app.test_request_context():
+    print(render_error_page(500).text)
+`
+
+function runServerScript(script: string, ...scriptArguments: string[]) {
+    return execFileSync('.venv/bin/python', ['-c', script, ...scriptArguments], {
         cwd: path.join(PROJECT_DIRECTORY, 'server'),
         env: { ...process.env, ...SERVER_ENVIRONMENT },
         encoding: 'utf8',
     })
+}
+
+/** Returns the HTML of the page for status 500, which no request to a working server produces. */
+export function renderServerErrorPage() {
+    return runServerScript(PRINT_ERROR_PAGE_SCRIPT)
+}
+
+/** Returns the link of a new hiker's password reset mail, which the development server only prints to its log. */
+export async function createPasswordResetUrl() {
+    const { email } = await createHiker()
+    const mailBody = runServerScript(PRINT_RESET_MAIL_SCRIPT, email)
     return String(mailBody.match(/http\S+/))
 }

@@ -1,5 +1,5 @@
 import path from 'node:path'
-import type { Page } from '@playwright/test'
+import { expect, type Locator, type Page } from '@playwright/test'
 import { OUTPUT_DIRECTORY } from './environment'
 
 const PHONE_VIEWPORTS = [
@@ -10,8 +10,13 @@ const COLOR_SCHEMES = ['light', 'dark'] as const
 // React Native lays out and recolors asynchronously, and reports no event when it has finished.
 const LAYOUT_DELAY_MS = 350
 
-/** Saves the page in each color scheme and viewport as `.output/screenshots/<name>.<scheme>.<width>.png`. */
+/**
+ * Saves the page in each color scheme and viewport as `.output/screenshots/<name>.<scheme>.<width>.png`.
+ * It waits for a skeleton if `name` ends with `-loading`, and otherwise until there is none.
+ */
 export async function captureScreen(page: Page, name: string, { viewports = PHONE_VIEWPORTS, fullPage = false } = {}) {
+    const skeleton = page.getByRole('progressbar', { name: 'Loading' }).first()
+    await expect(skeleton).toBeVisible({ visible: name.endsWith('-loading') })
     const initialViewport = page.viewportSize()
     for (const viewport of viewports) {
         await page.setViewportSize(viewport)
@@ -24,4 +29,9 @@ export async function captureScreen(page: Page, name: string, { viewports = PHON
     }
     await page.emulateMedia({ colorScheme: 'light' })
     if (initialViewport) await page.setViewportSize(initialViewport)
+}
+
+/** Waits until `container` holds at least `photoCount` downloaded photos. */
+export async function waitForPhotos(container: Locator, photoCount: number) {
+    await expect(container.locator('img[src^="blob:"]').nth(photoCount - 1)).toBeAttached()
 }
