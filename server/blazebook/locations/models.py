@@ -12,8 +12,8 @@ class LocationPing(Base):
     """The phone chooses `id`, so it is unique per account: no account can occupy or probe another's."""
 
     __tablename__ = "location_pings"
-    # Thinning reads this index alone, and fetches only the rows that it keeps.
-    __table_args__ = (Index(None, "user_id", "recorded_at", postgresql_include=["visibility"]),)
+    # `visibility` precedes the time, so that a probe for a visible ping scans no hidden ones.
+    __table_args__ = (Index(None, "user_id", "visibility", "recorded_at"),)
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     user_id: Mapped[AccountId] = mapped_column(primary_key=True)

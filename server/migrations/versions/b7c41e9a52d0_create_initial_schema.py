@@ -324,10 +324,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", "user_id", name=op.f("pk_location_pings")),
     )
     op.create_index(
-        op.f("ix_location_pings_user_id_recorded_at"),
+        op.f("ix_location_pings_user_id_visibility_recorded_at"),
         "location_pings",
-        ["user_id", "recorded_at"],
-        postgresql_include=["visibility"],
+        ["user_id", "visibility", "recorded_at"],
     )
     op.create_table(
         "share_links",
