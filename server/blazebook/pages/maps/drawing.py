@@ -72,8 +72,10 @@ class MapDrawing:
 
 def format_path(points: Points) -> str:
     """Format `points` as SVG path data, in relative steps of 0.1 pixels."""
-    steps = np.diff(np.rint(points * 10), axis=0, prepend=0) / 10
-    numbers = [f"{value:g}" for value in steps.ravel().tolist()]
+    # A map has hundreds of short rings, for which the call overhead of `np.diff` exceeds the formatting.
+    tenths = np.rint(points * 10)
+    tenths[1:] -= tenths[:-1]
+    numbers = [f"{value:g}" for value in (tenths / 10).ravel().tolist()]
     return f"M{numbers[0]} {numbers[1]}" + (f"l{' '.join(numbers[2:])}" if len(points) > 1 else "")
 
 
