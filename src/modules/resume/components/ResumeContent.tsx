@@ -43,7 +43,7 @@ export function ResumeContent({ resume }: { resume: Resume }) {
                             key={hike.id}
                             hike={hike}
                             today={today}
-                            onPress={() => router.push(`/hikes/${hike.id}`)}
+                            onPress={() => router.navigate(`/hikes/${hike.id}`)}
                         />
                     ))}
                 </Group>
@@ -53,7 +53,7 @@ export function ResumeContent({ resume }: { resume: Resume }) {
                     icon="medal-outline"
                     title={t('emptyTitle')}
                     message={t('emptyMessage')}
-                    action={{ label: t('addHike'), onPress: () => router.push('/hike-editor') }}
+                    action={{ label: t('addHike'), onPress: () => router.navigate('/hike-editor') }}
                 />
             )}
         </View>
@@ -73,7 +73,7 @@ export function ResumeContent({ resume }: { resume: Resume }) {
                         <TimelineRow
                             event={item}
                             today={today}
-                            onPress={hikeId ? () => router.push(`/hikes/${hikeId}`) : undefined}
+                            onPress={hikeId ? () => router.navigate(`/hikes/${hikeId}`) : undefined}
                         />
                     </GroupItem>
                 )
