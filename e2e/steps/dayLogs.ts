@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test'
 import { createHiker, pushRecords, type SyncRecord } from '../support/api'
 import { PROJECT_DIRECTORY } from '../support/environment'
 import { signIn } from './account'
-import { openHike } from './hikes'
+import { openHike, selectDate } from './hikes'
 
 /** 2,000 by 1,500 pixels, so the app has to resize it. */
 export const PHOTO_PATH = path.join(PROJECT_DIRECTORY, 'fixtures', 'ridge.jpg')
@@ -31,10 +31,7 @@ export async function saveDay(page: Page) {
 export async function logDay(page: Page, { miles, date, camp, notes, hasPhoto }: DayOptions) {
     await page.getByRole('button', { name: 'Log today' }).click()
     await getField(page, 'Miles').fill(miles)
-    if (date) {
-        await page.getByRole('button', { name: /^Date/ }).click()
-        await page.getByLabel('Date', { exact: true }).fill(date)
-    }
+    if (date) await selectDate(page, 'Date', date)
     if (camp) await getField(page, 'Camp').fill(camp)
     if (notes) await getField(page, 'Notes').fill(notes)
     if (hasPhoto) {

@@ -29,11 +29,6 @@ export function convertFromMiles(miles: number, unit: DistanceUnit): number {
     return unit === 'km' ? Math.round(miles * KILOMETERS_PER_MILE * 10) / 10 : toHundredths(miles) / 100
 }
 
-/** Returns the largest value in `unit` that does not exceed `MAX_DAILY_MILES`. */
-export function getMaxDailyDistance(unit: DistanceUnit): number {
-    return unit === 'km' ? Math.floor(MAX_DAILY_MILES * KILOMETERS_PER_MILE * 10) / 10 : MAX_DAILY_MILES
-}
-
 const GROUPED_WITH_DECIMAL_POINT = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/
 const GROUPED_WITH_DECIMAL_COMMA = /^[1-9]\d{0,2}(\.\d{3})+,\d*$/
 const GROUPED_WITH_SPACES = /^[1-9]\d{0,2}([\s'’]\d{3})+([.,]\d*)?$/
@@ -82,7 +77,8 @@ export function parseDistanceInput(text: string, unit: DistanceUnit, storedMiles
 
 /** Formats `MAX_DAILY_MILES` in `unit`. Kilometers are rounded down, so that the stated limit is accepted. */
 export function formatDailyLimit(unit: DistanceUnit): string {
-    return `${getMaxDailyDistance(unit)} ${unit}`
+    const limit = unit === 'km' ? Math.floor(MAX_DAILY_MILES * KILOMETERS_PER_MILE * 10) / 10 : MAX_DAILY_MILES
+    return `${limit} ${unit}`
 }
 
 export function classifyDay(miles: number): 'zero' | 'nero' | 'full' {

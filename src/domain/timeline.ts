@@ -1,6 +1,6 @@
 import type { CalendarDate } from './calendarDate'
 import { getMilestoneDate } from './milestones'
-import type { Hike, Milestone, MilestoneKind } from './records'
+import type { Hike, HikeStatus, Milestone, MilestoneKind } from './records'
 import { getDayNumber, getFirstDate } from './statistics'
 
 /** What a resume shows of a hike, whether it is read from the phone or from another hiker's profile. */
@@ -40,6 +40,12 @@ export function countHikeDays(hike: ResumeHike): number | null {
     const firstDate = getFirstDate(hike.startDate, hike.firstLogDate)
     const lastDate = hike.lastLogDate ?? hike.endDate
     return firstDate && lastDate && lastDate >= firstDate ? getDayNumber(firstDate, lastDate) : null
+}
+
+export function countHikesByStatus(hikes: readonly ResumeHike[]): Record<HikeStatus, number> {
+    const hikeCounts = { planned: 0, active: 0, completed: 0 }
+    for (const { status } of hikes) hikeCounts[status] += 1
+    return hikeCounts
 }
 
 function listStartEvents(hike: ResumeHike): TimelineEvent[] {

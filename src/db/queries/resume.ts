@@ -1,6 +1,6 @@
 import { sumMiles } from '@/domain/distance'
 import type { HikeStatus } from '@/domain/records'
-import { buildTimeline, type TimelineEvent, type TimelineMilestone } from '@/domain/timeline'
+import { buildTimeline, countHikesByStatus, type TimelineEvent, type TimelineMilestone } from '@/domain/timeline'
 import type { Reader } from '../database'
 import { type HikeSummary, listHikeSummaries } from './hikes'
 
@@ -18,14 +18,10 @@ export async function getResume(reader: Reader): Promise<Resume> {
          FROM milestones LEFT JOIN sections ON sections.id = sectionId AND completed AND sections.deletedAt IS NULL
          WHERE milestones.deletedAt IS NULL ORDER BY sections.sortIndex DESC`
     )
-    const countHikes = (status: HikeStatus) => hikes.filter((hike) => hike.status === status).length
+
     return {
         lifetimeMiles: sumMiles(hikes.map(({ totalMiles }) => totalMiles)),
-        hikeCounts: {
-            completed: countHikes('completed'),
-            active: countHikes('active'),
-            planned: countHikes('planned'),
-        },
+        hikeCounts: countHikesByStatus(hikes),
         hikes,
         timeline: buildTimeline(hikes, milestones),
     }

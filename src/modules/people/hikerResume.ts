@@ -1,6 +1,6 @@
 import type { HikerProgress } from '@/data/api/socialTypes'
 import type { HikeStatus } from '@/domain/records'
-import { buildTimeline, type ResumeHike, type TimelineEvent } from '@/domain/timeline'
+import { buildTimeline, countHikesByStatus, type ResumeHike, type TimelineEvent } from '@/domain/timeline'
 
 interface HikerResume {
     lifetimeMiles: number
@@ -12,7 +12,6 @@ interface HikerResume {
 /** Converts the server's resume of another hiker to what the resume components take. */
 export function toHikerResume({ resume }: HikerProgress): HikerResume {
     const hikes = resume.hikes.map((hike) => ({ ...hike, totalMiles: hike.loggedMiles }))
-    const hikeCounts = { planned: 0, active: 0, completed: 0 }
-    for (const { status } of hikes) hikeCounts[status] += 1
+    const hikeCounts = countHikesByStatus(hikes)
     return { lifetimeMiles: resume.lifetimeMiles, hikeCounts, hikes, timeline: buildTimeline(hikes, resume.milestones) }
 }

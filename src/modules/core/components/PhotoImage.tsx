@@ -1,7 +1,8 @@
 import { Image } from 'expo-image'
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 import { durationsMs } from '@/constants/motion'
-import { type PhotoReference, type PhotoSize, usePhotoUri } from '../hooks/usePhotoUri'
+import type { PhotoSize } from '@/data/photos/photoTransfer'
+import { type PhotoReference, usePhotoUri } from '../hooks/usePhotoUri'
 import { useTheme } from '../theme/ThemeProvider'
 import { Icon } from './Icon'
 

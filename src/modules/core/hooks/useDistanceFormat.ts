@@ -10,9 +10,15 @@ interface DistanceFormat {
     formatDistanceValue: (miles: number) => string
     /** "1,609", for a milestone. */
     formatWholeValue: (miles: number) => string
+    /** "1,609 km" */
+    formatWholeDistance: (miles: number) => string
 }
 
 const WHOLE_NUMBER_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 0 })
+
+function formatWholeValue(miles: number, unit: DistanceUnit): string {
+    return WHOLE_NUMBER_FORMAT.format(convertFromMiles(miles, unit))
+}
 
 /** Formats stored miles in the signed-in hiker's distance unit. */
 export function useDistanceFormat(): DistanceFormat {
@@ -22,7 +28,8 @@ export function useDistanceFormat(): DistanceFormat {
             unit,
             formatDistance: (miles) => formatDistance(miles, unit),
             formatDistanceValue: (miles) => formatDistanceValue(miles, unit),
-            formatWholeValue: (miles) => WHOLE_NUMBER_FORMAT.format(convertFromMiles(miles, unit)),
+            formatWholeValue: (miles) => formatWholeValue(miles, unit),
+            formatWholeDistance: (miles) => `${formatWholeValue(miles, unit)} ${unit}`,
         }),
         [unit]
     )

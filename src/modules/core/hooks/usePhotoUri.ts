@@ -1,8 +1,8 @@
 import { skipToken, type UseQueryResult, useQuery } from '@tanstack/react-query'
+import type { PhotoSize } from '@/data/photos/photoTransfer'
 import { useAccount } from '../session/useAccount'
 
 export type PhotoReference = { id: string; localPath?: string | null }
-export type PhotoSize = 'thumbnail' | 'full'
 
 const RETRY_INTERVAL_MS = 20_000
 

@@ -17,7 +17,7 @@ const STATUS_ICONS: Record<HikeStatus, IconName> = {
 
 export function HikeRow({ hike, today, onPress }: Props) {
     const { t } = useTranslation()
-    const { unit, formatDistance, formatWholeValue } = useDistanceFormat()
+    const { formatDistance, formatWholeDistance } = useDistanceFormat()
 
     function describeCompletedHike() {
         const lastDate = hike.endDate ?? hike.lastLogDate
@@ -27,7 +27,7 @@ export function HikeRow({ hike, today, onPress }: Props) {
 
     function describeOpenHike() {
         const { startDate, plannedMiles, status } = hike
-        const plannedDistance = plannedMiles ? `${formatWholeValue(plannedMiles)} ${unit}` : null
+        const plannedDistance = plannedMiles ? formatWholeDistance(plannedMiles) : null
         return joinDetails(
             status === 'active' && t('hike.onTrail'),
             status === 'planned' && startDate && formatShortDate(startDate, today),

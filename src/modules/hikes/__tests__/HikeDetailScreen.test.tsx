@@ -61,7 +61,7 @@ describe('progress', () => {
         expect(chart).toHaveAccessibleName('Daily distance. May 17: 20.0 mi, May 18: 0 mi, May 19: 10.0 mi')
     })
 
-    it('withholds the projection until three days are logged', async () => {
+    it('shows no projection until three days are logged', async () => {
         const { user } = await renderDetail({}, (database, hikeId) => createDayLog(database, hikeId))
 
         await user.press(screen.getByRole('radio', { name: 'Pace' }))

@@ -17,32 +17,32 @@ async function renderEditor(seed?: (database: Database) => Promise<unknown>) {
     })
     await screen.findByRole('button', { name: 'Save hike' })
 
-    async function press(name: string | RegExp, role = 'button') {
+    async function pressControl(name: string | RegExp, role = 'button') {
         await user.press(await screen.findByRole(role, { name }))
     }
 
     async function selectTrail(query: string, optionName: RegExp) {
-        await press(/^Trail/)
+        await pressControl(/^Trail/)
         fireEvent.changeText(screen.getByLabelText('Search or type any route'), query)
-        await press(optionName, 'radio')
+        await pressControl(optionName, 'radio')
     }
 
     async function selectDate(name: RegExp, date: string) {
-        await press(name)
+        await pressControl(name)
         const picker = screen.getByTestId('date-picker')
         const isIos = Platform.OS === 'ios'
         // The iOS calendar emits no event for the date that it already shows.
         if (!isIos || picker.props.value !== date) fireEvent.changeText(picker, date)
-        if (isIos) await press('Done')
+        if (isIos) await pressControl('Done')
     }
 
-    async function save() {
-        await press('Save hike')
+    async function saveForm() {
+        await pressControl('Save hike')
         await waitFor(() => expect(screen.queryByRole('button', { name: 'Save hike' })).not.toBeOnTheScreen())
         return listHikeSummaries(account.database)
     }
 
-    return { press, selectTrail, selectDate, save, database: account.database, hikeId: String(seeded) }
+    return { pressControl, selectTrail, selectDate, saveForm, database: account.database, hikeId: String(seeded) }
 }
 
 function typeText(label: string, text: string) {
@@ -57,39 +57,41 @@ async function seedHikeWithSection(database: Database) {
 
 describe('saving', () => {
     it('stores a new hike', async () => {
-        const { save } = await renderEditor()
+        const { saveForm } = await renderEditor()
         typeText('Name', ' Home loop ')
         typeText('Planned miles', '42,5')
 
-        expect(await save()).toMatchObject([{ name: 'Home loop', plannedMiles: 42.5, status: 'planned' }])
+        expect(await saveForm()).toMatchObject([{ name: 'Home loop', plannedMiles: 42.5, status: 'planned' }])
     })
 
     it('shows an error beside a blank name', async () => {
-        const { press } = await renderEditor()
+        const { pressControl } = await renderEditor()
 
-        await press('Save hike')
+        await pressControl('Save hike')
 
         expect(await screen.findByText('Give this hike a name.')).toBeOnTheScreen()
     })
 
     it('keeps the form and names the cause when the disk is full', async () => {
-        const { press, database } = await renderEditor()
+        const { pressControl, database } = await renderEditor()
         typeText('Name', 'Home loop')
         jest.spyOn(database, 'transact').mockRejectedValue(new StorageFullError(null))
 
-        await press('Save hike')
+        await pressControl('Save hike')
 
         expect(await screen.findByText(/out of storage/)).toBeOnTheScreen()
         expect(screen.getByLabelText('Name')).toHaveDisplayValue('Home loop')
     })
 
     it('moves the active hike back to planned after confirmation', async () => {
-        const { press, database } = await renderEditor((db) => createHike(db, { name: 'Old', status: 'active' }))
+        const { pressControl, database } = await renderEditor((database) =>
+            createHike(database, { name: 'Old', status: 'active' })
+        )
         typeText('Name', 'New')
-        await press('Active', 'radio')
+        await pressControl('Active', 'radio')
 
-        await press('Save hike')
-        await press('Switch')
+        await pressControl('Save hike')
+        await pressControl('Switch')
 
         await screen.findByRole('radio', { name: 'Days' })
         expect(await listHikeSummaries(database)).toMatchObject([
@@ -99,7 +101,7 @@ describe('saving', () => {
     })
 
     it('stays on the list when the user leaves before a slow save ends', async () => {
-        const { press, database } = await renderEditor(seedHikeWithSection)
+        const { pressControl, database } = await renderEditor(seedHikeWithSection)
         let endWriteDelay = () => {}
         const back = jest.spyOn(router, 'back')
         void database.transact(
@@ -109,8 +111,8 @@ describe('saving', () => {
                 })
         )
 
-        await press('Save hike')
-        await press('Cancel')
+        await pressControl('Save hike')
+        await pressControl('Cancel')
         await act(async () => endWriteDelay())
         await screen.findByRole('button', { name: /AT 2026/ })
 
@@ -118,43 +120,43 @@ describe('saving', () => {
     })
 
     it('deletes a removed section', async () => {
-        const { press, save, database, hikeId } = await renderEditor(seedHikeWithSection)
+        const { pressControl, saveForm, database, hikeId } = await renderEditor(seedHikeWithSection)
 
-        await press('Remove section 1')
-        await save()
+        await pressControl('Remove section 1')
+        await saveForm()
 
         expect(await listSections(database, hikeId)).toEqual([])
     })
 
     it('ends a hike on its last log when it becomes completed', async () => {
-        const { press, save } = await renderEditor(async (database) => {
+        const { pressControl, saveForm } = await renderEditor(async (database) => {
             const hike = await createHike(database, { endDate: '2026-10-01' })
             return (await createDayLog(database, hike.id, { date: '2026-05-18' })).hikeId
         })
 
-        await press('Completed', 'radio')
+        await pressControl('Completed', 'radio')
 
-        expect(await save()).toMatchObject([{ status: 'completed', endDate: '2026-05-18' }])
+        expect(await saveForm()).toMatchObject([{ status: 'completed', endDate: '2026-05-18' }])
     })
 
     it('accepts the date that the picker opens on', async () => {
-        const { selectDate, save } = await renderEditor()
+        const { selectDate, saveForm } = await renderEditor()
         typeText('Name', 'Home loop')
 
         await selectDate(/^Start date/, '2026-05-20')
 
-        expect(await save()).toMatchObject([{ startDate: '2026-05-20' }])
+        expect(await saveForm()).toMatchObject([{ startDate: '2026-05-20' }])
     })
 
     it('stores a past hike as estimated days', async () => {
-        const { press, selectDate, save } = await renderEditor()
+        const { pressControl, selectDate, saveForm } = await renderEditor()
         typeText('Name', 'West Highland Way')
-        await press('Completed', 'radio')
+        await pressControl('Completed', 'radio')
         await selectDate(/^Start date/, '2024-09-01')
         await selectDate(/^End date/, '2024-09-07')
         typeText('Distance hiked', '96')
 
-        expect(await save()).toMatchObject([{ totalMiles: 96, loggedDayCount: 7 }])
+        expect(await saveForm()).toMatchObject([{ totalMiles: 96, loggedDayCount: 7 }])
     })
 })
 
@@ -170,10 +172,10 @@ describe('trail catalog', () => {
     })
 
     it('reverses the sections for a southbound hike', async () => {
-        const { press, selectTrail } = await renderEditor()
+        const { pressControl, selectTrail } = await renderEditor()
         await selectTrail('pct', /^Pacific Crest Trail/)
 
-        await press('SOBO', 'radio')
+        await pressControl('SOBO', 'radio')
 
         expect(screen.getByLabelText('Section 1 name')).toHaveDisplayValue('Washington')
     })
@@ -189,10 +191,10 @@ describe('trail catalog', () => {
     })
 
     it('keeps saved sections unless their replacement is confirmed', async () => {
-        const { press, selectTrail } = await renderEditor(seedHikeWithSection)
+        const { pressControl, selectTrail } = await renderEditor(seedHikeWithSection)
 
         await selectTrail('pct', /^Pacific Crest Trail/)
-        await press('Keep mine')
+        await pressControl('Keep mine')
 
         expect(screen.getByLabelText('Section 1 name')).toHaveDisplayValue('First leg')
     })
@@ -219,30 +221,30 @@ describe('drafts', () => {
     })
 
     it('keeps the form when the user declines to discard', async () => {
-        const { press } = await renderEditor()
+        const { pressControl } = await renderEditor()
         typeText('Name', 'Home loop')
 
-        await press('Cancel')
-        await press('Keep editing')
+        await pressControl('Cancel')
+        await pressControl('Keep editing')
 
         expect(screen.getByLabelText('Name')).toHaveDisplayValue('Home loop')
     })
 
     it('removes the draft on Discard', async () => {
-        const { press, database } = await renderEditor()
+        const { pressControl, database } = await renderEditor()
         typeText('Name', 'Home loop')
 
-        await press('Cancel')
-        await press('Discard')
+        await pressControl('Cancel')
+        await pressControl('Discard')
 
         await screen.findByRole('button', { name: 'Add your first hike' })
         expect(await findDraft(database, 'hike:new')).toBeNull()
     })
 
-    it('closes an unchanged form without a question', async () => {
-        const { press } = await renderEditor(seedHikeWithSection)
+    it('closes an unchanged form without confirmation', async () => {
+        const { pressControl } = await renderEditor(seedHikeWithSection)
 
-        await press('Cancel')
+        await pressControl('Cancel')
 
         expect(await screen.findByRole('button', { name: 'Add hike' })).toBeOnTheScreen()
     })

@@ -66,7 +66,7 @@ function PaceOutlook({ progress: { hike, statistics }, today }: Props) {
 
 function PaceHistory({ progress: { hike, statistics }, today }: Props) {
     const { t } = useTranslation('hikes')
-    const { unit, formatDistance, formatWholeValue } = useDistanceFormat()
+    const { formatDistance, formatWholeDistance } = useDistanceFormat()
     const { dayNumber, averageMiles, averageMilesWithoutZeros, bestDay, dailyMiles } = statistics
     const isCompleted = hike.status === 'completed'
     const hasMeasuredDays = dailyMiles.length > 0
@@ -94,7 +94,7 @@ function PaceHistory({ progress: { hike, statistics }, today }: Props) {
             {hasMeasuredDays && (
                 <Row
                     title={t('pace.neros')}
-                    subtitle={t('pace.nerosDefinition', { distance: `${formatWholeValue(MAX_NERO_MILES)} ${unit}` })}
+                    subtitle={t('pace.nerosDefinition', { distance: formatWholeDistance(MAX_NERO_MILES) })}
                     value={String(statistics.neroCount)}
                 />
             )}

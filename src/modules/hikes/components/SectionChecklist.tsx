@@ -19,7 +19,7 @@ export function SectionChecklist({ hikeId, sections, today }: Props) {
     const { t } = useTranslation('hikes')
     const { formatDistance } = useDistanceFormat()
     const showError = useErrorDialog()
-    const toggle = useLocalMutation(
+    const completionMutation = useLocalMutation(
         (database, section: Section) => setSectionCompleted(database, section.id, !section.completed),
         { onSuccess: (_, section) => playHaptic(section.completed ? 'light' : 'success'), onError: showError }
     )
@@ -63,7 +63,7 @@ export function SectionChecklist({ hikeId, sections, today }: Props) {
                             color={section.completed ? 'accent' : 'outline'}
                         />
                     }
-                    onPress={() => toggle.mutate(section)}
+                    onPress={() => completionMutation.mutate(section)}
                 />
             ))}
         </Group>

@@ -45,7 +45,7 @@ export function HikeEditorForm({ stored, restoredDraft, draftKey }: Props) {
     const allowRemoval = useUnsavedChangesGuard(draft.hasChanges, draft.close)
     const writeHike = useHikeWrite(id)
 
-    async function save(parsedForm: ParsedHikeForm) {
+    async function saveForm(parsedForm: ParsedHikeForm) {
         setSaveError(null)
         const input = { ...parsedForm, id, baseUpdatedAt, draftKey }
         const isSaved = await writeHike((database, options) => saveHike(database, { ...input, ...options })).catch(
@@ -72,7 +72,7 @@ export function HikeEditorForm({ stored, restoredDraft, draftKey }: Props) {
             primaryAction={{
                 label: t('editor.save'),
                 isLoading: isSubmitting,
-                onPress: form.handleSubmit(save, () => playHaptic('error')),
+                onPress: form.handleSubmit(saveForm, () => playHaptic('error')),
             }}
         >
             {restoredDraft && <Notice icon="history" message={t('editor.draftRestored')} />}

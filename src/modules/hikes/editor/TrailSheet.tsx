@@ -10,14 +10,14 @@ type Props = { isOpen: boolean; trailName: string; onSelect: (trailName: string)
 
 export function TrailSheet({ trailName, ...props }: Props) {
     const { t } = useTranslation('hikes')
-    const { unit, formatWholeValue } = useDistanceFormat()
+    const { formatWholeDistance } = useDistanceFormat()
     const description = t('editor.customTrailDescription')
 
     const options: SelectOption<string>[] = TRAIL_CATALOG.map(({ name, miles, sections }) => ({
         value: name,
         label: name,
         description: joinDetails(
-            `${formatWholeValue(miles)} ${unit}`,
+            formatWholeDistance(miles),
             sections.length > 0 && t('editor.sectionCount', { count: sections.length })
         ),
         // Hikers search by initials, such as "PCT".

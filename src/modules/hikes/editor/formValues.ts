@@ -1,6 +1,6 @@
 import type { EditableHike } from '@/db/queries/hikes'
 import type { CalendarDate } from '@/domain/calendarDate'
-import { type DistanceUnit, formatDistanceInput, parseDistance } from '@/domain/distance'
+import { type DistanceUnit, formatDistanceInput, parseDistanceInput } from '@/domain/distance'
 import type { HikeDirection, HikeStatus } from '@/domain/records'
 
 /** `sourceMiles` is the value that `text` was filled from, which a conversion to kilometers and back would alter. */
@@ -32,8 +32,7 @@ export function toDistanceInput(miles: number | null, unit: DistanceUnit): Dista
 /** Returns null for a blank input and NaN for text that is not a number. */
 export function toMiles({ text, sourceMiles }: DistanceInput, unit: DistanceUnit): number | null {
     if (text.trim() === '') return null
-    if (text === formatDistanceInput(sourceMiles, unit)) return sourceMiles
-    return parseDistance(text, unit) ?? Number.NaN
+    return parseDistanceInput(text, unit, sourceMiles) ?? Number.NaN
 }
 
 export function createFormValues(stored: EditableHike | null, unit: DistanceUnit): HikeFormValues {

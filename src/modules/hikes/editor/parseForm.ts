@@ -2,7 +2,7 @@ import { z } from 'zod'
 import type { EditableHike } from '@/db/queries/hikes'
 import type { SaveHikeInput } from '@/db/repositories/hikes'
 import type { CalendarDate } from '@/domain/calendarDate'
-import { getMaxDailyDistance } from '@/domain/distance'
+import { formatDailyLimit } from '@/domain/distance'
 import { findEstimateError, spreadEstimatedDays } from '@/domain/estimatedDays'
 import { hikeSchema, sectionSchema } from '@/domain/schemas'
 import { i18n } from '@/locales/i18n'
@@ -79,11 +79,7 @@ function parseTotal(
     const error = findEstimateError(pastHike)
     if (error === null) return { removedDayLogIds, dayLogs: spreadEstimatedDays(pastHike) }
     if (error === 'endBeforeStart') addIssue(['endDate'], 'endDateBeforeStartDate')
-    else
-        addIssue(
-            ['hikedDistance', 'text'],
-            t(`editor.errors.${error}`, { distance: `${getMaxDailyDistance(unit)} ${unit}` })
-        )
+    else addIssue(['hikedDistance', 'text'], t(`editor.errors.${error}`, { distance: formatDailyLimit(unit) }))
     return {}
 }
 

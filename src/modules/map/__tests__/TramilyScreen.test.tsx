@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
+import { RefreshControl } from 'react-native'
 import { updateProfile } from '@/db/repositories/profile'
 import { renderApp } from '@/test/renderApp'
 import { buildHiker, buildPing, createSocialServer } from '@/test/socialBuilders'
@@ -58,4 +59,14 @@ it('shows the offline state when nothing is cached', async () => {
     await renderDashboard([sparrow], { isOnline: false })
 
     expect(await screen.findByText('Your tramily appears once you have signal.')).toBeOnTheScreen()
+})
+
+it('shows no spinner after a pull to refresh while offline', async () => {
+    const { adapters } = await renderDashboard([sparrow])
+    await screen.findByText('Sparrow')
+    act(() => adapters.connectivity.setConnected(false))
+
+    await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh())
+
+    expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(false)
 })

@@ -15,7 +15,7 @@ async function seedTwoDays(database: Database) {
     await createDayLog(database, hike.id, { date: '2026-05-19', miles: 50 })
 }
 
-it('invites a new hiker to add a hike', async () => {
+it('shows an empty state without hikes', async () => {
     await renderResume()
 
     expect(await screen.findByRole('button', { name: 'Add a hike' })).toBeOnTheScreen()

@@ -96,7 +96,7 @@ describe('past hike', () => {
         ])
     })
 
-    it('leaves the estimated days alone when the total and dates are unchanged', () => {
+    it('keeps the estimated days when the total and dates are unchanged', () => {
         expect(parseForm({}, storedPastHike).data).not.toHaveProperty('removedDayLogIds')
     })
 
