@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import type { DatePickerProps } from '@/adapters/datePicker'
+import { MAX_CALENDAR_DATE, MIN_CALENDAR_DATE } from '@/domain/calendarDate'
 
 /** A date input. It reports a date once the input holds a complete one within the range. */
 export function DatePicker(props: DatePickerProps) {
@@ -10,8 +11,8 @@ export function DatePicker(props: DatePickerProps) {
             aria-label={props.accessibilityLabel}
             data-testid="date-picker"
             value={text}
-            min={props.minimumDate ?? '1900-01-01'}
-            max={props.maximumDate ?? '2200-12-31'}
+            min={props.minimumDate ?? MIN_CALENDAR_DATE}
+            max={props.maximumDate ?? MAX_CALENDAR_DATE}
             required
             onChange={({ target }) => {
                 setText(target.value)

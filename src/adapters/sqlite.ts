@@ -4,7 +4,7 @@ export type SqlValue = string | number | null
 export interface SqliteConnection {
     /** Executes one or more statements that take no parameters. */
     exec(sql: string): Promise<void>
-    run(sql: string, parameters: SqlValue[]): Promise<{ changes: number; lastInsertRowId: number }>
+    run(sql: string, parameters: SqlValue[]): Promise<{ changes: number }>
     getAll<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]>
     close(): Promise<void>
 }

@@ -4,10 +4,7 @@ import type { SqliteAdapter, SqliteConnection } from '@/adapters/sqlite'
 export function wrapConnection(database: BetterSqlite.Database): SqliteConnection {
     return {
         exec: async (sql) => void database.exec(sql),
-        run: async (sql, parameters) => {
-            const { changes, lastInsertRowid } = database.prepare(sql).run(parameters)
-            return { changes, lastInsertRowId: Number(lastInsertRowid) }
-        },
+        run: async (sql, parameters) => database.prepare(sql).run(parameters),
         getAll: async <Row>(sql: string, parameters: unknown[]) => database.prepare(sql).all(parameters) as Row[],
         close: async () => void database.close(),
     }

@@ -10,7 +10,7 @@ it('requests a reset link without saying whether the account exists', async () =
     expect(server.requests).toMatchObject([{ route: 'POST /auth/password-reset', json: { email: 'moss@example.com' } }])
 })
 
-it('does not claim to have sent a link when the request fails', async () => {
+it('shows no confirmation when the request fails', async () => {
     const { server, user } = await renderSignedOutApp({ path })
     server.mode = 'down'
     await user.press(await screen.findByRole('button', { name: 'Send reset link' }))

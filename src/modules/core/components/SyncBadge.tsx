@@ -6,7 +6,7 @@ import { useSyncSummary } from '../session/useSyncSummary'
 import { Pill } from './Pill'
 import { Touchable } from './Touchable'
 
-/** Says whether everything is backed up or how much is only on this phone, and opens the Sync screen. */
+/** Shows the sync phase and the count of unsynced items, and opens the Sync screen. */
 export function SyncBadge() {
     const { t } = useTranslation('sync')
     const { label, icon, tone } = useSyncSummary()

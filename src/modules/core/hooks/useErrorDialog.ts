@@ -1,16 +1,10 @@
 import { useTranslation } from 'react-i18next'
-import { useConfirm } from '../components/ConfirmProvider'
 import { describeError } from '../formatting/describeError'
+import { useMessageDialog } from './useMessageDialog'
 
-/** Returns a function that reports a failed action in a dialog, for a control that has no place to show an error. */
+/** Returns a function that reports a failed action in a dialog, for a control that has no inline error message. */
 export function useErrorDialog(): (error: unknown) => void {
-    const { t } = useTranslation(['navigation', 'common'])
-    const confirm = useConfirm()
-    return (error) =>
-        void confirm({
-            title: t('actionError.title'),
-            message: describeError(error),
-            confirmLabel: t('common:actions.ok'),
-            cancelLabel: null,
-        })
+    const { t } = useTranslation('navigation')
+    const showMessage = useMessageDialog()
+    return (error) => showMessage(t('actionError.title'), describeError(error))
 }

@@ -5,6 +5,7 @@ import type { HikerSummary } from '@/data/api/socialTypes'
 import { useConfirm } from '@/modules/core/components/ConfirmProvider'
 import { playHaptic } from '@/modules/core/haptics'
 import { useErrorDialog } from '@/modules/core/hooks/useErrorDialog'
+import { useMessageDialog } from '@/modules/core/hooks/useMessageDialog'
 import { useServerMutation } from '@/modules/core/session/useServerMutation'
 
 export interface RelationshipActions {
@@ -19,22 +20,15 @@ export interface RelationshipActions {
 
 /** A failed action opens a dialog. */
 export function useRelationshipActions({ userId, trailName, isTramily }: HikerSummary): RelationshipActions {
-    const { t } = useTranslation(['people', 'common'])
+    const { t } = useTranslation('people')
     const confirm = useConfirm()
     const showError = useErrorDialog()
+    const showMessage = useMessageDialog()
     const params = { path: { userId } }
 
     function reportFailure(error: Error): void {
-        if (hasErrorCode(error, 'follow_limit_reached')) {
-            void confirm({
-                title: t('followLimit.title'),
-                message: t('followLimit.message'),
-                confirmLabel: t('common:actions.ok'),
-                cancelLabel: null,
-            })
-        } else {
-            showError(error)
-        }
+        if (hasErrorCode(error, 'follow_limit_reached')) showMessage(t('followLimit.title'), t('followLimit.message'))
+        else showError(error)
     }
 
     const { mutate, isPending } = useServerMutation(

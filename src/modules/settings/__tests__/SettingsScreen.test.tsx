@@ -10,7 +10,7 @@ import { buildShareLink, createServerWithLinks } from './shareLinkFixtures'
 
 const path = '/settings'
 
-function makeProfilePublic({ database }: Account) {
+function setProfilePublic({ database }: Account) {
     return updatePrivacy(database, { profileVisibility: 'public' })
 }
 
@@ -36,18 +36,18 @@ describe('profile visibility', () => {
     })
 
     it('becomes private without confirmation', async () => {
-        const { user } = await renderApp({ path, seed: makeProfilePublic })
+        const { user } = await renderApp({ path, seed: setProfilePublic })
         await user.press(await screen.findByText('Public profile'))
         expect(await screen.findByRole('switch', { name: /Public profile/, checked: false })).toBeOnTheScreen()
     })
 
     it('says that an unsynced change is not in effect yet', async () => {
-        await renderApp({ path, seed: makeProfilePublic, isOnline: false })
+        await renderApp({ path, seed: setProfilePublic, isOnline: false })
         expect(await screen.findByText(/takes effect for others at the next sync/)).toBeOnTheScreen()
     })
 
     it('removes that notice once the change has synced', async () => {
-        const { adapters } = await renderApp({ path, seed: makeProfilePublic, isOnline: false })
+        const { adapters } = await renderApp({ path, seed: setProfilePublic, isOnline: false })
         await screen.findByText(/takes effect for others at the next sync/)
         await act(async () => adapters.connectivity.setConnected(true))
         await waitFor(() => expect(screen.queryByText(/takes effect for others/)).not.toBeOnTheScreen())
@@ -76,7 +76,7 @@ describe('See what others see', () => {
         const { user } = await renderApp({
             path,
             server: createServerWithLinks(buildShareLink()),
-            seed: makeProfilePublic,
+            seed: setProfilePublic,
         })
         await user.press(await screen.findByText('See what others see'))
         await user.press(await screen.findByText(title))
@@ -100,7 +100,7 @@ describe('sign out', () => {
         expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen()
     })
 
-    it('lists what is only on this phone', async () => {
+    it('lists the unsynced changes, photos and drafts', async () => {
         const { user } = await renderApp({
             path,
             isOnline: false,

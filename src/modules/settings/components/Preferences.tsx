@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { updateProfile } from '@/db/repositories/profile'
+import { DISTANCE_UNITS } from '@/domain/distance'
 import { GroupTitle } from '@/modules/core/components/GroupLabels'
 import { SegmentedControl } from '@/modules/core/components/SegmentedControl'
 import { useErrorDialog } from '@/modules/core/hooks/useErrorDialog'
@@ -9,7 +10,6 @@ import { useProfile } from '@/modules/core/session/useProfile'
 import { useTheme } from '@/modules/core/theme/ThemeProvider'
 
 const THEME_PREFERENCES = ['system', 'light', 'dark'] as const
-const DISTANCE_UNITS = ['mi', 'km'] as const
 
 export function Preferences() {
     const { t } = useTranslation('settings')

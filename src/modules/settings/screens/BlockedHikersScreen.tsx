@@ -62,7 +62,7 @@ export function BlockedHikersScreen() {
     const isOnline = useIsOnline()
     const query = useServerQuery(['blocks'], (api, signal) => unwrapResponse(api.GET('/blocks', { signal })))
     const contentStyle = useContentStyle()
-    const refreshControl = useRefreshControl(async () => isOnline && query.refetch())
+    const refreshControl = useRefreshControl(query.refetch)
 
     return (
         <Screen>

@@ -21,7 +21,7 @@ export function ShareLinksScreen() {
     const isOnline = useIsOnline()
     const query = useShareLinks()
     const contentStyle = useContentStyle({ hasBottomBar: true })
-    const refreshControl = useRefreshControl(async () => isOnline && query.refetch())
+    const refreshControl = useRefreshControl(query.refetch)
 
     return (
         <Screen>

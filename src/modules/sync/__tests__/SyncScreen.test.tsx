@@ -33,7 +33,7 @@ async function renderWithRejectedHike() {
 }
 
 describe('badge', () => {
-    it('counts what is only on this phone', async () => {
+    it('counts the unsynced records and photos', async () => {
         await renderApp({ isOnline: false, seed: seedDayWithPhoto })
         expect(await screen.findByRole('button', { name: 'Sync: 3 waiting' })).toBeOnTheScreen()
     })
@@ -62,7 +62,7 @@ it('explains that syncing resumes after being offline', async () => {
     expect(await screen.findByText(/Syncing picks up on its own/)).toBeOnTheScreen()
 })
 
-it('explains a connection that does not get through', async () => {
+it('explains an unreachable server', async () => {
     const { server, user } = await renderApp({ path })
     await screen.findByText('Everything is backed up')
     server.mode = 'down'

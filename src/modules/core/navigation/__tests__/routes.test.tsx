@@ -16,7 +16,7 @@ it('redirects the sign-in route to the logbook while signed in', async () => {
     expect(await screen.findByRole('heading', { name: 'Hikes' })).toBeOnTheScreen()
 })
 
-it('leads from an unknown route to the logbook', async () => {
+it('links from an unknown route to the logbook', async () => {
     const { user } = await renderApp({ path: '/nowhere' })
     await user.press(await screen.findByRole('button', { name: 'Back to the trailhead' }))
     expect(await screen.findByRole('heading', { name: 'Hikes' })).toBeOnTheScreen()
