@@ -5,13 +5,13 @@
 import json
 from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
-from typing import Literal, NamedTuple
-from uuid import UUID
+from typing import Literal
 
 from sqlalchemy import text
 
 from blazebook.clock import get_current_time
 from blazebook.extensions import db
+from blazebook.locations.schemas import MapPing
 from blazebook.visibility import Access
 
 MAX_PING_COUNT = 1000
@@ -19,15 +19,6 @@ HOURLY_PERIOD = timedelta(hours=48)
 NO_SPACING = timedelta(0)
 HOUR = timedelta(hours=1)
 DAY = timedelta(days=1)
-
-
-class PingPoint(NamedTuple):
-    id: UUID
-    user_id: UUID
-    lat: float
-    lng: float
-    recorded_at: datetime
-    is_latest: bool
 
 
 def _build_probe(direction: Literal["ASC", "DESC"], condition: str = "true") -> str:
@@ -80,12 +71,12 @@ _SAMPLED_PINGS_STATEMENT = text(f"""
 """)
 
 
-def list_latest_pings(accesses: Sequence[Access]) -> list[PingPoint]:
+def list_latest_pings(accesses: Sequence[Access]) -> list[MapPing]:
     rows = db.session.execute(_LATEST_PINGS_STATEMENT, _build_parameters(accesses, since=None))
-    return [PingPoint._make(row) for row in rows.all()]
+    return [MapPing(*row) for row in rows.all()]
 
 
-def list_thinned_pings(accesses: Sequence[Access], since: datetime | None) -> list[PingPoint]:
+def list_thinned_pings(accesses: Sequence[Access], since: datetime | None) -> list[MapPing]:
     """Return each hiker's last ping of every bucket since `since`, newest first.
 
     If those may exceed `MAX_PING_COUNT`, return between half and all of that count, evenly spaced in time.
@@ -95,9 +86,9 @@ def list_thinned_pings(accesses: Sequence[Access], since: datetime | None) -> li
     parameters = _build_parameters(accesses, since)
     time_ranges = db.session.execute(_TIME_RANGES_STATEMENT, parameters).all()
 
-    def sample_pings(spacing: timedelta, limit: int = max(MAX_PING_COUNT, len(time_ranges))) -> list[PingPoint]:
+    def sample_pings(spacing: timedelta, limit: int = max(MAX_PING_COUNT, len(time_ranges))) -> list[MapPing]:
         arguments = {**parameters, "hourly_since": hourly_since, "spacing": spacing, "limit": limit}
-        return [PingPoint._make(row) for row in db.session.execute(_SAMPLED_PINGS_STATEMENT, arguments).all()]
+        return [MapPing(*row) for row in db.session.execute(_SAMPLED_PINGS_STATEMENT, arguments).all()]
 
     if sum(_get_max_bucket_count(start, end, hourly_since) for start, end in time_ranges) <= MAX_PING_COUNT:
         return sample_pings(NO_SPACING)
@@ -113,7 +104,7 @@ def list_thinned_pings(accesses: Sequence[Access], since: datetime | None) -> li
     return pings
 
 
-def list_route(access: Access) -> list[PingPoint]:
+def list_route(access: Access) -> list[MapPing]:
     """Return one hiker's pings for a web page, newest first."""
     return list_thinned_pings([access], access.pings_since) or list_latest_pings([access])
 
@@ -133,7 +124,7 @@ def _get_fitting_spacing(durations: Sequence[timedelta]) -> timedelta:
     return min(sum(durations, timedelta(0)) / earlier_ping_count, latest_only_spacing)
 
 
-def _is_underfilled(pings: Sequence[PingPoint]) -> bool:
+def _is_underfilled(pings: Sequence[MapPing]) -> bool:
     return 0 < len(pings) <= MAX_PING_COUNT // 2
 
 

@@ -1,7 +1,8 @@
+from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from pydantic import Field
+from pydantic import Field, with_config
 
 from blazebook.accounts.models import LocationVisibility
 from blazebook.schemas import ApiModel, Timestamp
@@ -43,7 +44,10 @@ class PingListQuery(ApiModel):
     since: Timestamp | None = None
 
 
-class MapPing(ApiModel):
+# A dataclass, because `PingList` then serializes up to 1,000 instances without validating them.
+@with_config(ApiModel.model_config)
+@dataclass
+class MapPing:
     id: UUID
     user_id: UUID
     lat: float
