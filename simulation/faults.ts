@@ -1,4 +1,4 @@
-import { createErrorResponse } from '@/test/inMemoryServer/inMemoryServer'
+import { createErrorResponse, failConnection } from '@/test/inMemoryServer/inMemoryServer'
 
 /** Resolves once the whole response has arrived, so that the server has finished with the request. */
 export async function forwardRequest(request: Request): Promise<Response> {
@@ -10,10 +10,6 @@ export async function forwardRequest(request: Request): Promise<Response> {
 
 /** A 5xx of the real server, which no fault explains. */
 export class ServerFailure extends Error {}
-
-function failConnection(): never {
-    throw new TypeError('Network request failed')
-}
 
 export const FAULTS = {
     none: forwardRequest,

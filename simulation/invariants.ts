@@ -58,11 +58,11 @@ function listLiveRecords(records: ServerRecord[], entity: Entity): ServerRecord[
 
 /** The notes of a deleted day log count as kept, because Recently deleted restores them. */
 export function checkNotes(records: ServerRecord[], { savedNotes, discardedNotes }: History): void {
-    const holders = [
+    const noteRecords = [
         ...records.filter(({ entity }) => entity === 'dayLog'),
         ...listLiveRecords(records, 'conflictCopy'),
     ]
-    const storedNotes = new Set(holders.map(({ payload }) => payload.notes))
+    const storedNotes = new Set(noteRecords.map(({ payload }) => payload.notes))
     const lostNotes = [...savedNotes].filter((notes) => !discardedNotes.has(notes) && !storedNotes.has(notes))
     expect(lostNotes, 'lost notes').toEqual([])
 }

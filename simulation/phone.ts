@@ -53,7 +53,7 @@ export class Phone {
     readonly environment: TestEnvironment
     isSyncing = false
     /** A request stays in transit when the app that sent it is killed. */
-    requestsInTransit: Promise<unknown> = Promise.resolve()
+    inFlightRequests: Promise<unknown> = Promise.resolve()
     private appProcess: AppProcess
 
     constructor(
@@ -65,9 +65,9 @@ export class Phone {
         const sendRequest: typeof fetch = async (input, init) => {
             const { appProcess } = this
             const response = await appProcess.runStep(() => {
-                const transit = network(this, new Request(input, init))
-                this.requestsInTransit = Promise.allSettled([this.requestsInTransit, transit])
-                return transit
+                const pendingResponse = network(this, new Request(input, init))
+                this.inFlightRequests = Promise.allSettled([this.inFlightRequests, pendingResponse])
+                return pendingResponse
             })
             return appProcess.runStep(async () => response)
         }

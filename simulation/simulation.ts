@@ -22,7 +22,7 @@ export class Simulation {
     private readonly history = new History()
     private readonly phones: [Phone, Phone, Phone]
     /** Errors inside a request, which the sync engine would take for a connection failure. */
-    private readonly hiddenErrors: unknown[] = []
+    private readonly suppressedErrors: unknown[] = []
     private areFaultsEnabled = false
     private nestingDepth = 0
 
@@ -45,10 +45,10 @@ export class Simulation {
         await this.syncAllPhones()
 
         this.areFaultsEnabled = true
-        for (let index = 0; index < STEP_COUNT && this.hiddenErrors.length === 0; index++) await this.runStep()
+        for (let index = 0; index < STEP_COUNT && this.suppressedErrors.length === 0; index++) await this.runStep()
         this.areFaultsEnabled = false
 
-        if (this.hiddenErrors.length > 0) throw this.hiddenErrors[0]
+        if (this.suppressedErrors.length > 0) throw this.suppressedErrors[0]
         for (let round = 0; round < FINAL_SYNC_ROUND_COUNT; round++) await this.syncAllPhones()
         await this.checkFinalState()
     }
@@ -60,14 +60,14 @@ export class Simulation {
     private readonly sendRequest = async (phone: Phone, request: Request): Promise<Response> => {
         const { pathname } = new URL(request.url)
         if (!this.areFaultsEnabled || pathname.startsWith('/auth/')) return forwardRequest(request)
-        await phone.run(invariants.checkPendingRows).catch((error) => this.hiddenErrors.push(error))
+        await phone.run(invariants.checkPendingRows).catch((error) => this.suppressedErrors.push(error))
         const fault = this.random.pickWeighted(FAULT_WEIGHTS)
         await this.interleaveSteps()
         this.log(phone, `${request.method} ${pathname}: ${fault}`)
         try {
             return await FAULTS[fault](request)
         } catch (error) {
-            if (error instanceof ServerFailure) this.hiddenErrors.push(error)
+            if (error instanceof ServerFailure) this.suppressedErrors.push(error)
             throw error
         } finally {
             await this.interleaveSteps()
@@ -78,7 +78,7 @@ export class Simulation {
     private async interleaveSteps(): Promise<void> {
         if (this.nestingDepth === MAX_NESTING_DEPTH) return
         this.nestingDepth += 1
-        while (this.random.nextBoolean(25)) await this.runStep().catch((error) => this.hiddenErrors.push(error))
+        while (this.random.nextBoolean(25)) await this.runStep().catch((error) => this.suppressedErrors.push(error))
         this.nestingDepth -= 1
     }
 
@@ -124,7 +124,7 @@ export class Simulation {
             expect(account.sync.getStatus().lastFailure).not.toBe('unexpected')
             await invariants.checkPendingRows(account)
         })
-        await phone.requestsInTransit
+        await phone.inFlightRequests
         phone.isSyncing = false
     }
 

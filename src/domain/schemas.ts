@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { MAX_DAILY_MILES } from './distance'
+import { DISTANCE_UNITS, MAX_DAILY_MILES } from './distance'
 import {
     calendarDateSchema,
     createIssue,
@@ -94,7 +94,7 @@ export const profileSchema = z.object({
     bio: createTrimmedTextSchema(MAX_BIO_LENGTH, 'bioTooLong').nullable().default(null),
     statusMessage: createTrimmedTextSchema(MAX_STATUS_MESSAGE_LENGTH, 'statusMessageTooLong').nullable().default(null),
     avatarPhotoId: idSchema.nullable().default(null),
-    distanceUnit: z.enum(['mi', 'km']).default('mi'),
+    distanceUnit: z.enum(DISTANCE_UNITS).default('mi'),
     timeZone: z.string().min(1).default('UTC'),
 })
 

@@ -1,6 +1,6 @@
 import type { Account } from '@/data/account/account'
 import { type AccountManager, createAccountManager } from '@/data/account/accountManager'
-import { InMemoryServer, TEST_CREDENTIALS } from './inMemoryServer/inMemoryServer'
+import { failConnection, InMemoryServer, TEST_CREDENTIALS } from './inMemoryServer/inMemoryServer'
 import { createTestAppState, createTestConnectivity, createTestSecureStorage } from './testAdapters'
 import { createTestClock } from './testClock'
 import { TestPhotoFiles } from './testPhotoFiles'
@@ -11,7 +11,7 @@ export function createTestEnvironment(sendRequest: typeof fetch, apiUrl = 'https
     const clock = createTestClock()
     const connectivity = createTestConnectivity()
     const fetchIfConnected: typeof fetch = async (input, init) => {
-        if (!(await connectivity.isConnected())) throw new TypeError('Network request failed')
+        if (!(await connectivity.isConnected())) failConnection()
         return sendRequest(input, init)
     }
     return {

@@ -48,7 +48,7 @@ export async function requestSignIn(environment: AccountEnvironment, body: SignI
     return toAuthentication(await unwrapResponse(createApiClient(environment).POST('/auth/signin', { body })))
 }
 
-/** A new database does not know whether sharing was paused, and a sign-in often happens at home, so it pauses. */
+/** Pauses sharing on a new database: the pause setting is not synced, and a sign-in often happens at home. */
 export async function storeAccountRecords(transaction: Transaction, records: ServerRecord[]): Promise<void> {
     const isNewDatabase = (await findRecord(transaction, 'profile', transaction.userId)) === null
     await applyServerRecords(transaction, records, 'pull')
@@ -57,7 +57,7 @@ export async function storeAccountRecords(transaction: Transaction, records: Ser
     }
 }
 
-/** Best effort, because signing out works offline. The phone forgets the token either way. */
+/** Best effort, because signing out works offline. The stored token is deleted in either case. */
 export async function revokeToken(environment: AccountEnvironment, token: string): Promise<void> {
     await createApiClient(environment)
         .POST('/auth/signout', { headers: { Authorization: `Bearer ${token}` } })

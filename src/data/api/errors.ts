@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-/** The server answered with an error of its own. */
+/** An error response in the format of the API server. */
 export class ApiError extends Error {
     constructor(
         readonly status: number,
@@ -13,7 +13,7 @@ export class ApiError extends Error {
     }
 }
 
-/** No answer of the server arrived. `foreignResponse` is a page of a captive portal or a proxy. */
+/** No response of the API server arrived. `foreignResponse` is a page of a captive portal or a proxy. */
 export class ConnectionError extends Error {
     constructor(
         readonly reason: 'unreachable' | 'timeout' | 'foreignResponse',
@@ -41,7 +41,7 @@ function parseJson(text: string): unknown {
     }
 }
 
-/** Throws `ApiError` or `ConnectionError` unless the response is a success of our server. */
+/** Throws `ApiError` or `ConnectionError` unless the response is a success of the API server. */
 export function checkResponse(status: number, text: string): void {
     if (status >= 200 && status < 300) {
         const isBodyExpected = status !== 202 && status !== 204
@@ -70,4 +70,8 @@ export function isPayloadTooLarge(error: unknown): boolean {
 
 export function isTimeout(error: unknown): boolean {
     return error instanceof ConnectionError && error.reason === 'timeout'
+}
+
+export function hasErrorCode(error: unknown, ...codes: string[]): error is ApiError {
+    return error instanceof ApiError && codes.includes(error.code)
 }

@@ -36,7 +36,7 @@ export async function runWithStallTimeout<Result>(
     }
 
     // On iOS, reading the body of a dropped connection can stay pending even after an abort.
-    const abortion = new Promise<never>((_, reject) =>
+    const abortRejection = new Promise<never>((_, reject) =>
         controller.signal.addEventListener('abort', () => reject(new Error('The transfer was aborted')))
     )
 
@@ -44,7 +44,7 @@ export async function runWithStallTimeout<Result>(
     if (abortSignals.some((signal) => signal?.aborted)) abort()
     reportProgress()
     try {
-        return await Promise.race([operation({ signal: controller.signal, reportProgress }), abortion])
+        return await Promise.race([operation({ signal: controller.signal, reportProgress }), abortRejection])
     } catch (error) {
         throw new ConnectionError(hasTimedOut ? 'timeout' : 'unreachable', error)
     } finally {

@@ -58,7 +58,7 @@ async function findLocalVersions(reader: Reader, entity: Entity, rows: readonly 
 function canReplaceRow(local: LocalVersion | undefined, row: RecordRow, source: 'pull' | 'pushResult'): boolean {
     if (local === undefined) return true
     if (local.hasPendingItem) return false
-    // Only a server that was restored from a backup sends a pulled row that is older than ours.
+    // Only a server that was restored from a backup sends a pulled row that is older than the local one.
     return source === 'pushResult' || row.updatedAt >= local.updatedAt
 }
 

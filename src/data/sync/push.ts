@@ -1,4 +1,4 @@
-import { countAttempt, isPushDeferred, markPending, markSending } from '@/db/outbox/itemStates'
+import { isPushDeferred, markPending, markSending, recordFailedAttempt } from '@/db/outbox/itemStates'
 import { getDeviceSetting, writeDeviceSetting } from '@/db/repositories/deviceSettings'
 import { unwrapResponse } from '../api/client'
 import { isPayloadTooLarge, isRejection, isTimeout } from '../api/errors'
@@ -55,7 +55,7 @@ async function handleBatchFailure(context: SyncContext, { items, body }: Batch, 
     if (await shouldCountAttempt(context, error)) {
         const nextAttemptAt = calculateRetryTime(database.getCurrentTime(), (firstItem?.attempts ?? 0) + 1)
         const retry = { maxAttempts: MAX_ATTEMPTS, nextAttemptAt }
-        await database.transact((transaction) => countAttempt(transaction, items, retry))
+        await database.transact((transaction) => recordFailedAttempt(transaction, items, retry))
     } else {
         await database.transact((transaction) => markPending(transaction, items))
     }

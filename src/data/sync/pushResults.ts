@@ -17,7 +17,7 @@ async function findNextItem(transaction: Transaction, item: OutboxItem): Promise
 }
 
 /**
- * The server never stored `item`, so the record's next item really builds on the base of `item`. Keeping the old
+ * The server never stored `item`, so the record's next item is based on the base of `item`. Keeping the old
  * base would hide a conflict when another phone's version has the same `updatedAt` as `item`.
  */
 async function inheritBase(transaction: Transaction, item: OutboxItem, nextItem: OutboxItem): Promise<void> {
@@ -60,7 +60,7 @@ async function storeDeletionReceipts(transaction: Transaction, items: readonly O
  * After a lost tie, one `updatedAt` names both the stored text and the text that an open editor started from.
  * A new version of the stored text makes that editor's save a conflict, so that the server keeps both.
  */
-async function separateTiedVersions(transaction: Transaction, item: OutboxItem): Promise<void> {
+async function rewriteTiedVersion(transaction: Transaction, item: OutboxItem): Promise<void> {
     if (item.entity !== 'dayLog') return
     const stored = await getRecord(transaction, 'dayLog', item.recordId)
     if (stored.updatedAt !== item.updatedAt || stored.notes === item.payload.notes || stored.deletedAt !== null) return
@@ -78,9 +78,9 @@ export async function applyPushResults(
     items: readonly OutboxItem[],
     results: readonly PushResult[]
 ): Promise<boolean> {
-    const settledItems = items.filter((_, index) => results[index]?.status !== 'rejected')
-    await removeItems(transaction, settledItems)
-    await storeDeletionReceipts(transaction, settledItems)
+    const acknowledgedItems = items.filter((_, index) => results[index]?.status !== 'rejected')
+    await removeItems(transaction, acknowledgedItems)
+    await storeDeletionReceipts(transaction, acknowledgedItems)
     const photoItems = items.filter((item, index) => isPhotoWithoutFile(item, results[index]))
     await requestUploads(
         transaction,
@@ -96,7 +96,7 @@ export async function applyPushResults(
 
     for (const item of items.filter((_, index) => results[index]?.status === 'superseded')) {
         const nextItem = await findNextItem(transaction, item)
-        await (nextItem ? inheritBase(transaction, item, nextItem) : separateTiedVersions(transaction, item))
+        await (nextItem ? inheritBase(transaction, item, nextItem) : rewriteTiedVersion(transaction, item))
     }
     return appliedCount > 0
 }

@@ -28,8 +28,8 @@ async function moveItemsToEnd(transaction: Transaction, entity: Entity): Promise
     )
 }
 
-/** Enqueues every record with its own `updatedAt`, and every photo on disk. What the server has is a replay. */
-export async function enqueueEverything(transaction: Transaction): Promise<void> {
+/** Enqueues every record with its own `updatedAt`, and every photo on disk. The server ignores replays. */
+export async function enqueueAllRecords(transaction: Transaction): Promise<void> {
     for (const entity of ENTITIES) {
         await moveItemsToEnd(transaction, entity)
         const clauses = 'WHERE id NOT IN (SELECT recordId FROM outbox WHERE entity = ?)'

@@ -14,7 +14,7 @@ export function calculateRetryTime(now: Date, attemptCount: number): string {
     return new Date(now.getTime() + calculateRetryDelayMs(attemptCount)).toISOString()
 }
 
-/** A request that failed because the phone went offline or the session ended says nothing about the item. */
+/** A request that failed because the phone went offline or the session ended is not counted as an attempt. */
 export async function shouldCountAttempt({ connectivity, signal }: SyncDependencies, error: unknown): Promise<boolean> {
     return !signal.aborted && !isUnauthorized(error) && (await connectivity.isConnected())
 }

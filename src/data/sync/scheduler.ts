@@ -32,7 +32,7 @@ export function startSyncScheduler(
     }
 
     function handleAppStateChange(isForeground: boolean): void {
-        // Timers stop in the background, so an entry saved just before the phone is locked leaves now.
+        // Timers stop in the background, so pending changes are pushed on leaving the foreground.
         if (isForeground || engine.getStatus().changeCount > 0) void engine.syncNow()
     }
 

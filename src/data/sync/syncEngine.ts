@@ -3,7 +3,7 @@ import { findNextUpload, requeueUploads } from '@/db/outbox/uploads'
 import { createSubscribers } from '../subscribers'
 import { createCoalescedTask } from './coalescedTask'
 import { MAX_TRANSFER_LIMITS, type SyncContext, type SyncDependencies } from './context'
-import { enqueueEverything } from './repair'
+import { enqueueAllRecords } from './repair'
 import { classifyFailure, readStoredStatus, type SyncStatus } from './status'
 import { runTextCycle } from './textCycle'
 import { uploadPhoto } from './uploadPhoto'
@@ -130,7 +130,7 @@ export async function createSyncEngine(dependencies: SyncDependencies): Promise<
         syncNow: () => requeueAndSync(false),
         retryFailed: () => requeueAndSync(true),
         async repair() {
-            await database.transact(enqueueEverything)
+            await database.transact(enqueueAllRecords)
             await textTask.request()
         },
         registerStep(step) {

@@ -42,12 +42,14 @@ describe('a full disk', () => {
         await saveDraft(database, 'day', { values: { notes: 'Rain' }, photos: [], baseUpdatedAt: null })
         await database.getAll('PRAGMA max_page_count = 1')
         const values = buildDayLogValues(hike.id, { notes: 'a'.repeat(5000) })
-        const error = await saveDayLog(database, { id: crypto.randomUUID(), values, draftKey: 'day' }).catch((e) => e)
-        return { database, hike, error }
+        const saveError = await saveDayLog(database, { id: crypto.randomUUID(), values, draftKey: 'day' }).catch(
+            (error) => error
+        )
+        return { database, hike, saveError }
     }
 
     it('fails a save with StorageFullError', async () => {
-        expect((await createFullDatabase()).error).toBeInstanceOf(StorageFullError)
+        expect((await createFullDatabase()).saveError).toBeInstanceOf(StorageFullError)
     })
 
     it('keeps the draft and stores nothing of the failed save', async () => {

@@ -31,7 +31,7 @@ describe('the daily limit', () => {
         await expect(createDayLog(database, hike.id, { miles: 20.1 })).resolves.toMatchObject({ miles: 20.1 })
     })
 
-    it('lets the notes be edited on a date that two phones filled beyond the limit', async () => {
+    it('accepts a notes edit on a date whose sum already exceeds the limit', async () => {
         const dayLog = await createDayLog(database, hike.id, { miles: 40 })
         await addDayLogs(database, hike.id, [{ date: dayLog.date, miles: 40 }])
 

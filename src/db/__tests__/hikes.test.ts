@@ -84,7 +84,7 @@ describe('completion', () => {
         expect((await getRecord(database, 'hike', hike.id)).endDate).toBe('2027-04-01')
     })
 
-    it('pauses location sharing and says so', async () => {
+    it('pauses location sharing and reports it in the result', async () => {
         await updatePrivacy(database, { sharingEnabled: true })
         const hike = await createHike(database, { status: 'active' })
 

@@ -44,7 +44,7 @@ it('sums the miles of all hikes', async () => {
     expect(await logMiles('2026-05-01', 40)).toMatchObject([{ kind: 'miles_100', hikeId: hike.id }])
 })
 
-it('leaves out the miles of a deleted hike', async () => {
+it('excludes the miles of a deleted hike', async () => {
     const deletedHike = await createHike(database)
     await logMiles('2025-05-01', 60, deletedHike.id)
     await deleteRecord(database, 'hike', deletedHike.id)

@@ -127,7 +127,7 @@ describe('unsynced data', () => {
         ])
     })
 
-    it('lists a waiting photo with the date of its day', async () => {
+    it('lists a pending photo with the date of its day', async () => {
         await saveDayLog(database, { id: dayLog.id, values: dayLog, photos: [buildPhotoAttachment()] })
 
         expect(await listUnsyncedItems(database, 10)).toMatchObject([{ entity: 'photoFile', date: dayLog.date }])

@@ -6,7 +6,7 @@ function serializeIds(items: readonly OutboxItem[]): string {
     return JSON.stringify(items.map(({ id }) => id))
 }
 
-/** Items are sent in order, so one that waits for a retry holds back the whole outbox. */
+/** Items are sent in order, so one item in backoff blocks the whole outbox. */
 export async function isPushDeferred(reader: Reader): Promise<boolean> {
     const row = await reader.getFirst(
         "SELECT 1 FROM outbox WHERE attempts > 0 AND rejection IS NULL AND (state = 'failed' OR nextAttemptAt > ?) LIMIT 1",
@@ -26,7 +26,7 @@ export async function markPending(transaction: Transaction, items: readonly Outb
     await transaction.run(`UPDATE outbox SET state = 'pending' WHERE id IN ${JSON_ARRAY_VALUES}`, [serializeIds(items)])
 }
 
-export async function countAttempt(
+export async function recordFailedAttempt(
     transaction: Transaction,
     items: readonly OutboxItem[],
     { maxAttempts, nextAttemptAt }: { maxAttempts: number; nextAttemptAt: string }

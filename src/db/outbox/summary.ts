@@ -6,7 +6,7 @@ import { IS_PHOTO_UNSYNCED } from './uploads'
 
 /** What exists only on this phone. The first two counts include what has failed. */
 export interface UnsyncedSummary {
-    /** Records with an outbox item. A photo whose file is waiting counts only in `photoCount`. */
+    /** Records with an outbox item. A photo with a pending upload counts only in `photoCount`. */
     changeCount: number
     photoCount: number
     failedCount: number

@@ -12,7 +12,7 @@ export interface PhotoUpload {
     uploadAttempts: number
 }
 
-/** The server accepts a file only after the photo's record. A photo that keeps failing yields to the others. */
+/** The server accepts a file only after the photo's record. Photos with fewer attempts come first. */
 export function findNextUpload(reader: Reader): Promise<PhotoUpload | null> {
     return reader.getFirst<PhotoUpload>(
         `SELECT id, localPath, remoteKey, uploadAttempts FROM photos

@@ -16,8 +16,8 @@ export function listOtherActiveHikes(reader: Reader, hikeId: string): Promise<Hi
 export async function restoreHike(transaction: Transaction, hikeId: string): Promise<void> {
     const hike = await findRecord(transaction, 'hike', hikeId)
     if (!hike?.deletedAt) return
-    const isDisplaced = hike.status === 'active' && (await listOtherActiveHikes(transaction, hikeId)).length > 0
-    await restoreWithDescendants(transaction, 'hike', hikeId, { status: isDisplaced ? 'planned' : hike.status })
+    const hasOtherActiveHike = hike.status === 'active' && (await listOtherActiveHikes(transaction, hikeId)).length > 0
+    await restoreWithDescendants(transaction, 'hike', hikeId, { status: hasOtherActiveHike ? 'planned' : hike.status })
 }
 
 /** Activates a planned hike that received a log. If another hike is active, returns it and changes nothing. */

@@ -12,19 +12,21 @@ const VISIBLE_DAY_LOGS = `hikes JOIN dayLogs ON dayLogs.hikeId = hikes.id
     WHERE hikes.deletedAt IS NULL AND dayLogs.deletedAt IS NULL`
 
 async function findMileageMilestones(transaction: Transaction): Promise<MilestonePayload[]> {
-    const recorded = await transaction.getAll<{ kind: string }>("SELECT kind FROM milestones WHERE kind GLOB 'miles_*'")
-    const unreached = MILEAGE_THRESHOLDS.filter(({ kind }) => !recorded.some((row) => row.kind === kind))
-    if (unreached[0] === undefined) return []
+    const recordedRows = await transaction.getAll<{ kind: string }>(
+        "SELECT kind FROM milestones WHERE kind GLOB 'miles_*'"
+    )
+    const unreachedThresholds = MILEAGE_THRESHOLDS.filter(({ kind }) => !recordedRows.some((row) => row.kind === kind))
+    if (unreachedThresholds[0] === undefined) return []
 
     const total = await transaction.getFirst<{ miles: number }>(
         `SELECT ${SUM_OF_DAY_LOG_MILES} AS miles FROM ${VISIBLE_DAY_LOGS}`
     )
-    if ((total?.miles ?? 0) < unreached[0].miles) return []
+    if ((total?.miles ?? 0) < unreachedThresholds[0].miles) return []
 
     const dayLogs = await transaction.getAll<Pick<DayLog, 'hikeId' | 'date' | 'miles'>>(
         `SELECT hikeId, date, miles FROM ${VISIBLE_DAY_LOGS} ORDER BY date, hikeId`
     )
-    return unreached.flatMap(({ kind, miles }) => {
+    return unreachedThresholds.flatMap(({ kind, miles }) => {
         const dayLog = findThresholdCrossing(dayLogs, miles)
         return dayLog ? [{ kind, hikeId: dayLog.hikeId, sectionId: null, achievedAt: toAchievedAt(dayLog.date) }] : []
     })

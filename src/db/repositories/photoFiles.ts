@@ -7,7 +7,7 @@ export async function storePhotoPath(database: Database, photoId: string, localP
     )
 }
 
-/** Forgets the files of photos whose deletion was synced and is past the restore period, and returns their ids. */
+/** Clears `localPath` of photos whose deletion was synced and is past the restore period, and returns their ids. */
 export async function releaseExpiredPhotos(transaction: Transaction): Promise<string[]> {
     const isExpired = `julianday(deletedAt) < julianday(?) - ${RESTORE_PERIOD_DAYS}
         AND NOT EXISTS (SELECT 1 FROM outbox WHERE recordId = photos.id)`

@@ -1,3 +1,4 @@
+import { getAudience } from '@/domain/locationSharing'
 import type { PayloadInput, PhotoAttachment, Privacy, Profile } from '@/domain/records'
 import type { Database, Reader, Transaction } from '../database'
 import { getRecord } from '../readRecords'
@@ -50,9 +51,7 @@ export function updatePrivacy(database: Database, changes: Partial<PayloadInput<
 }
 
 export async function restrictQueuedPings(transaction: Transaction): Promise<void> {
-    const privacy = await getPrivacy(transaction)
-    if (!privacy.sharingEnabled) await transaction.run('DELETE FROM queuedPings')
-    if (privacy.locationVisibility === 'tramily' || privacy.profileVisibility === 'private') {
-        await transaction.run("UPDATE queuedPings SET visibility = 'tramily'")
-    }
+    const audience = getAudience(await getPrivacy(transaction))
+    if (audience === 'nobody') await transaction.run('DELETE FROM queuedPings')
+    else if (audience !== 'everyone') await transaction.run("UPDATE queuedPings SET visibility = 'tramily'")
 }

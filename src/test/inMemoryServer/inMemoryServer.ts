@@ -29,6 +29,10 @@ export function createErrorResponse(status: number, code: string, fields?: Recor
     return createJsonResponse({ code, message: `Request failed with ${code}`, fields }, status)
 }
 
+export function failConnection(): never {
+    throw new TypeError('Network request failed')
+}
+
 async function readRequest(request: Request): Promise<ServerRequest> {
     const { pathname, searchParams } = new URL(request.url)
     const { headers, method } = request
@@ -80,7 +84,7 @@ export class InMemoryServer {
         if (init?.signal?.aborted) throw new Error('The request was aborted')
         const request = await readRequest(input instanceof Request ? input : new Request(input, init))
         this.requests.push(request)
-        if (this.mode === 'down') throw new TypeError('Network request failed')
+        if (this.mode === 'down') failConnection()
         if (this.mode === 'refusing') return createErrorResponse(422, 'validation_failed')
         if (this.mode === 'slow') await delayResponse(init?.signal)
 

@@ -68,4 +68,14 @@ describe('the ping queue', () => {
 
         expect(await listQueuedPings(database)).toEqual([])
     })
+
+    it('stays narrowed when the profile goes private and public again', async () => {
+        const database = await createSharingDatabase({ locationVisibility: 'broad', profileVisibility: 'public' })
+        await recordPosition(database, createPosition())
+
+        await updatePrivacy(database, { profileVisibility: 'private' })
+        await updatePrivacy(database, { profileVisibility: 'public' })
+
+        expect(await listQueuedPings(database)).toMatchObject([{ visibility: 'tramily' }])
+    })
 })

@@ -6,7 +6,7 @@ import { deleteRecord, listRecentlyDeleted, restoreRecord } from '@/db/repositor
 import { saveTrailGhost } from '@/db/repositories/trailGhosts'
 import { createHike, createTrailGhost, editDayLog } from '@/test/builders'
 import { syncFully, type TestDevice } from '@/test/testDevice'
-import { createDeviceWithDayLog, createTwoDevices, DAY_MS, getNotes, HOUR_MS, syncInTurn } from './fixtures'
+import { createDeviceWithDayLog, createTwoDevices, DAY_MS, getNotes, HOUR_MS, syncSequentially } from './fixtures'
 
 async function listCopiedNotes({ database }: TestDevice, dayLogId: string) {
     return (await listConflictCopies(database, dayLogId)).map(({ notes }) => notes)
@@ -19,7 +19,7 @@ describe('concurrent edits', () => {
         await editDayLog(device.database, dayLog.id, { notes: 'Older' })
         otherDevice.clock.advance(HOUR_MS)
         await editDayLog(otherDevice.database, dayLog.id, { notes: 'Newer' })
-        await syncInTurn(otherDevice, device)
+        await syncSequentially(otherDevice, device)
         return fixture
     }
 
@@ -39,7 +39,7 @@ describe('concurrent edits', () => {
             values: { ...dayLog, notes: 'Both' },
             resolvedConflictCopyIds,
         })
-        await syncInTurn(device, otherDevice)
+        await syncSequentially(device, otherDevice)
 
         expect(await listCopiedNotes(otherDevice, dayLog.id)).toEqual([])
     })
@@ -47,7 +47,7 @@ describe('concurrent edits', () => {
     it('keeps the text that arrived while a draft was open', async () => {
         const { device, otherDevice, dayLog } = await createTwoDevices()
         await editDayLog(otherDevice.database, dayLog.id, { notes: 'Theirs' })
-        await syncInTurn(otherDevice, device)
+        await syncSequentially(otherDevice, device)
 
         const values = { ...dayLog, notes: 'Draft' }
         await saveDayLog(device.database, { id: dayLog.id, values, baseUpdatedAt: dayLog.updatedAt })
@@ -60,10 +60,10 @@ describe('concurrent edits', () => {
         const { device, otherDevice, dayLog } = await createTwoDevices()
         device.clock.advance(HOUR_MS)
         await editDayLog(device.database, dayLog.id, { notes: 'Fast clock' })
-        await syncInTurn(device, otherDevice)
+        await syncSequentially(device, otherDevice)
 
         await editDayLog(otherDevice.database, dayLog.id, { notes: 'Correct clock' })
-        await syncInTurn(otherDevice, device)
+        await syncSequentially(otherDevice, device)
 
         expect(await getNotes(device, dayLog.id)).toBe('Correct clock')
         expect(await listCopiedNotes(device, dayLog.id)).toEqual([])
@@ -122,7 +122,7 @@ describe('deletes', () => {
         otherDevice.clock.setTime('2026-05-21T11:00:00Z')
         const edited = await editDayLog(otherDevice.database, dayLog.id, { notes: 'Edited' })
 
-        await syncInTurn(device, otherDevice, device)
+        await syncSequentially(device, otherDevice, device)
 
         for (const { database } of [device, otherDevice]) {
             expect(await getRecord(database, 'dayLog', dayLog.id)).toEqual(edited)
@@ -133,12 +133,12 @@ describe('deletes', () => {
         const { device, otherDevice } = await createTwoDevices()
         const photo = await device.photos.importImage('camera')
         const ghost = await createTrailGhost(device.database, 'Lantern', photo)
-        await syncInTurn(device, otherDevice)
+        await syncSequentially(device, otherDevice)
         await saveTrailGhost(device.database, { id: ghost.id, values: ghost, photo: null })
         otherDevice.clock.advance(HOUR_MS)
         await saveTrailGhost(otherDevice.database, { id: ghost.id, values: { name: 'Renamed' }, photo })
 
-        await syncInTurn(device, otherDevice, device)
+        await syncSequentially(device, otherDevice, device)
 
         expect((await getRecord(device.database, 'photo', photo.id)).deletedAt).toBeNull()
     })

@@ -37,10 +37,6 @@ export async function getNotes({ database }: TestDevice, dayLogId: string): Prom
     return (await getRecord(database, 'dayLog', dayLogId)).notes
 }
 
-export async function syncInTurn(...devices: TestDevice[]): Promise<void> {
+export async function syncSequentially(...devices: TestDevice[]): Promise<void> {
     for (const device of devices) await syncFully(device)
-}
-
-export function failConnection(): never {
-    throw new TypeError('Network request failed')
 }

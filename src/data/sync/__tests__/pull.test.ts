@@ -1,20 +1,20 @@
 import { describe, expect, it, vi } from 'vitest'
 import { findRecord, getRecord, selectRecords } from '@/db/readRecords'
 import { getDeviceSetting } from '@/db/repositories/deviceSettings'
-import { setSectionCompleted } from '@/db/repositories/hikes'
+import { saveHike, setSectionCompleted } from '@/db/repositories/hikes'
 import { getProfile } from '@/db/repositories/profile'
 import { createId } from '@/domain/ids'
 import { createDayLog, createHike, createSection, editDayLog } from '@/test/builders'
+import { failConnection } from '@/test/inMemoryServer/inMemoryServer'
 import { createTestDevice, restartDevice, syncFully } from '@/test/testDevice'
 import {
     addBacklog,
     createDeviceWithDayLog,
     createTwoDevices,
     DAY_MS,
-    failConnection,
     getNotes,
     HOUR_MS,
-    syncInTurn,
+    syncSequentially,
 } from './fixtures'
 
 const UPDATED_AT = '2026-05-01T10:00:00Z'
@@ -31,7 +31,7 @@ describe('restoring', () => {
         await editDayLog(device.database, dayLog.id, { notes: 'Last week' })
         otherDevice.clock.advance(7 * DAY_MS)
 
-        await syncInTurn(otherDevice, device, otherDevice)
+        await syncSequentially(otherDevice, device, otherDevice)
 
         expect(await getNotes(otherDevice, dayLog.id)).toBe('Last week')
     })
@@ -97,24 +97,40 @@ describe('a pulled record', () => {
         expect(device.sync.getStatus().lastFailure).toBeNull()
     })
 
-    it('notifies the change subscribers, which an idle cycle does not', async () => {
+    it('notifies the change subscribers', async () => {
         const { device, otherDevice } = await createTwoDevices()
         const listener = vi.fn()
         otherDevice.sync.subscribeToChanges(listener)
         await createHike(device.database)
 
-        await syncInTurn(device, otherDevice, otherDevice)
+        await syncSequentially(device, otherDevice)
 
         expect(listener).toHaveBeenCalledOnce()
     })
 })
 
+it('does not notify the change subscribers in an idle cycle', async () => {
+    const device = await createTestDevice()
+    const listener = vi.fn()
+    device.sync.subscribeToChanges(listener)
+
+    await syncFully(device)
+
+    expect(listener).not.toHaveBeenCalled()
+})
+
 describe('local edits', () => {
-    it('keeps a section completed when the server copy is older', async () => {
-        const { device, hike } = await createDeviceWithDayLog()
+    it('keeps a section completed when a pull in flight returns an older copy', async () => {
+        const { device, otherDevice, hike, server } = await createTwoDevices()
         const section = await createSection(device.database, hike.id)
-        await syncFully(device)
-        await setSectionCompleted(device.database, section.id, true)
+        await syncSequentially(device, otherDevice)
+        await saveHike(otherDevice.database, { id: hike.id, values: hike, sections: [{ ...section, name: 'GA' }] })
+        await syncFully(otherDevice)
+        device.clock.advance(HOUR_MS)
+        server.interceptOnce('GET /sync/pull', async (_, respond) => {
+            await setSectionCompleted(device.database, section.id, true)
+            return respond()
+        })
 
         await syncFully(device)
 
@@ -129,7 +145,7 @@ describe('local edits', () => {
         otherDevice.clock.advance(HOUR_MS)
         await editDayLog(otherDevice.database, dayLog.id, { notes: 'Theirs' })
 
-        await syncInTurn(otherDevice, device)
+        await syncSequentially(otherDevice, device)
 
         expect(await getNotes(device, dayLog.id)).toBe('Mine')
     })
@@ -141,7 +157,7 @@ describe('after a completed pull', () => {
         await createDayLog(device.database, hike.id, { date: '2026-05-01', miles: 50 })
         await createDayLog(otherDevice.database, hike.id, { date: '2026-05-02', miles: 50 })
 
-        await syncInTurn(device, otherDevice, device)
+        await syncSequentially(device, otherDevice, device)
 
         expect(server.records.list('milestone')).toMatchObject([{ payload: { kind: 'miles_100' } }])
     })
@@ -150,7 +166,7 @@ describe('after a completed pull', () => {
         const { device, otherDevice } = await createTwoDevices()
         const movedDevice = await restartDevice({ ...device, getTimeZone: () => 'America/Denver' })
 
-        await syncInTurn(movedDevice, otherDevice, movedDevice)
+        await syncSequentially(movedDevice, otherDevice, movedDevice)
 
         expect((await getProfile(otherDevice.database)).timeZone).toBe('America/Denver')
     })

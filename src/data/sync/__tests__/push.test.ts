@@ -1,9 +1,9 @@
 import { afterEach, describe, expect, it, vi } from 'vitest'
 import { selectOutboxItems } from '@/db/outbox/items'
 import { createDayLog, createHike, editDayLog } from '@/test/builders'
-import { createErrorResponse } from '@/test/inMemoryServer/inMemoryServer'
+import { createErrorResponse, failConnection } from '@/test/inMemoryServer/inMemoryServer'
 import { restartDevice, syncFully } from '@/test/testDevice'
-import { addBacklog, createDeviceWithDayLog, createTwoDevices, failConnection } from './fixtures'
+import { addBacklog, createDeviceWithDayLog, createTwoDevices } from './fixtures'
 
 const REJECTION = { code: 'validation_failed', message: 'name is invalid' }
 
@@ -39,7 +39,7 @@ describe('requests', () => {
         expect(server.listRoutes()).toEqual(['POST /sync/push', 'GET /sync/pull'])
     })
 
-    it('does not pull back what it has pushed', async () => {
+    it('does not pull the records that it has pushed', async () => {
         const { device, server } = await createDeviceWithDayLog()
 
         await syncFully(device)
@@ -144,7 +144,7 @@ describe('a rejected item', () => {
         return { ...fixture, rejectedHike, child }
     }
 
-    it('fails at once with its reason, and holds back only its children', async () => {
+    it('fails at once with its reason, and blocks only its children', async () => {
         const { device, rejectedHike, child } = await createRejectedHike()
 
         expect(await selectOutboxItems(device.database)).toMatchObject([

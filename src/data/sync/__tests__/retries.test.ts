@@ -1,10 +1,10 @@
 import { expect, it } from 'vitest'
 import { selectOutboxItems } from '@/db/outbox/items'
 import { editDayLog } from '@/test/builders'
-import { createErrorResponse, createJsonResponse } from '@/test/inMemoryServer/inMemoryServer'
+import { createErrorResponse, createJsonResponse, failConnection } from '@/test/inMemoryServer/inMemoryServer'
 import { syncFully, type TestDevice } from '@/test/testDevice'
 import { calculateRetryDelayMs } from '../retryPolicy'
-import { createDeviceWithDayLog, failConnection, HOUR_MS } from './fixtures'
+import { createDeviceWithDayLog, HOUR_MS } from './fixtures'
 
 async function createPendingEdit() {
     const { device, dayLog, server } = await createDeviceWithDayLog()
@@ -96,7 +96,7 @@ it.each([
     expect(device.sync.getStatus()).toMatchObject({ failedCount, pendingCount: 1, lastFailure: 'connection' })
 })
 
-it('drains the outbox without a tap when service returns after 12 failed requests', async () => {
+it('drains the outbox without a manual retry when the server recovers after 12 failed requests', async () => {
     const { device, server } = await createPendingEdit()
     server.mode = 'down'
     await runCycles(device, 12)

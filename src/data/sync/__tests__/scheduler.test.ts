@@ -1,8 +1,8 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest'
 import { createHike } from '@/test/builders'
+import { failConnection } from '@/test/inMemoryServer/inMemoryServer'
 import { createTestDevice, type TestDevice } from '@/test/testDevice'
 import { startSyncScheduler } from '../scheduler'
-import { failConnection } from './fixtures'
 
 let device: TestDevice
 let stopScheduler: () => void
@@ -82,7 +82,7 @@ it('syncs when the app enters the foreground', async () => {
     expect(device.server.listRoutes()).toEqual(['GET /sync/pull'])
 })
 
-it('sends a fresh write at once when the app leaves the foreground', async () => {
+it('sends a pending write immediately when the app leaves the foreground', async () => {
     await writeHike()
 
     device.appState.setForeground(false)

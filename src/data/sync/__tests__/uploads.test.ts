@@ -3,9 +3,9 @@ import { listUnsyncedItems } from '@/db/outbox/summary'
 import { getRecord } from '@/db/readRecords'
 import { saveDayLog } from '@/db/repositories/dayLogs'
 import { editDayLog } from '@/test/builders'
-import { createErrorResponse } from '@/test/inMemoryServer/inMemoryServer'
+import { createErrorResponse, failConnection } from '@/test/inMemoryServer/inMemoryServer'
 import { restartDevice, syncFully } from '@/test/testDevice'
-import { createDeviceWithDayLog, failConnection } from './fixtures'
+import { createDeviceWithDayLog } from './fixtures'
 
 async function createPendingPhoto() {
     const fixture = await createDeviceWithDayLog()
@@ -89,7 +89,7 @@ it('shows the reason for a refused photo and does not send it again', async () =
     expect(await listUnsyncedItems(device.database, 10)).toMatchObject([{ rejection: { code: 'invalid_image' } }])
 })
 
-it('reports a photo whose file is gone', async () => {
+it('rejects a photo whose file is missing', async () => {
     const { device } = await createPendingPhoto()
     device.photoFiles.getFiles(device.userId).clear()
 

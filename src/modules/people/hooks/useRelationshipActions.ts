@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import type { ApiClient } from '@/data/api/client'
-import { hasErrorCode } from '@/data/api/hasErrorCode'
+import { hasErrorCode } from '@/data/api/errors'
 import type { HikerSummary } from '@/data/api/socialTypes'
 import { useConfirm } from '@/modules/core/components/ConfirmProvider'
 import { playHaptic } from '@/modules/core/haptics'

@@ -1,7 +1,7 @@
 import { Stack, useLocalSearchParams } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { type ApiClient, unwrapResponse } from '@/data/api/client'
-import { hasErrorCode } from '@/data/api/hasErrorCode'
+import { hasErrorCode } from '@/data/api/errors'
 import type { HikerProfile } from '@/data/api/socialTypes'
 import { EmptyState } from '@/modules/core/components/EmptyState'
 import { QueryState } from '@/modules/core/components/QueryState'
