@@ -1,6 +1,6 @@
 import type { Database, Reader } from '@/db/database'
 import { getDeviceSetting, writeDeviceSetting } from '@/db/repositories/deviceSettings'
-import { getPrivacy } from '@/db/repositories/profile'
+import { getPrivacy } from '@/db/repositories/privacy'
 import { JSON_ARRAY_VALUES } from '@/db/sql'
 import { createId } from '@/domain/ids'
 import { getAudience, isPingDue, type Position, type RecordedPosition } from '@/domain/locationSharing'

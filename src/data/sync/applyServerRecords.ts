@@ -1,7 +1,7 @@
 import type { z } from 'zod'
 import type { Reader, Transaction } from '@/db/database'
 import { ENTITIES, ENTITY_DEFINITIONS } from '@/db/entities'
-import { restrictQueuedPings } from '@/db/repositories/profile'
+import { restrictQueuedPings } from '@/db/repositories/privacy'
 import { JSON_ARRAY_VALUES, type Row, upsertRows } from '@/db/sql'
 import { type Entity, PAYLOAD_SCHEMAS } from '@/domain/records'
 import type { ServerRecord } from './protocol'

@@ -6,7 +6,7 @@ import type { Database } from '../database'
 import { getRecord, selectRecords } from '../readRecords'
 import { getDeviceSetting } from '../repositories/deviceSettings'
 import { saveHike, setHikeStatus, setSectionCompleted } from '../repositories/hikes'
-import { updatePrivacy } from '../repositories/profile'
+import { updatePrivacy } from '../repositories/privacy'
 
 let database: Database
 beforeEach(async () => {

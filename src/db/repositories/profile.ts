@@ -1,5 +1,4 @@
-import { getAudience } from '@/domain/locationSharing'
-import type { PayloadInput, PhotoAttachment, Privacy, Profile } from '@/domain/records'
+import type { PayloadInput, PhotoAttachment, Profile } from '@/domain/records'
 import type { Database, Reader, Transaction } from '../database'
 import { getRecord } from '../readRecords'
 import { updateRecord } from '../writeRecords'
@@ -13,10 +12,6 @@ export type ProfileChanges = Pick<PayloadInput<'profile'>, 'bio' | 'statusMessag
 
 export function getProfile(reader: Reader): Promise<Profile> {
     return getRecord(reader, 'profile', reader.userId)
-}
-
-export function getPrivacy(reader: Reader): Promise<Privacy> {
-    return getRecord(reader, 'privacy', reader.userId)
 }
 
 export function updateProfile(database: Database, { avatar, ...changes }: ProfileChanges): Promise<void> {
@@ -40,18 +35,4 @@ export async function updateTimeZone(transaction: Transaction, timeZone: string)
     if ((await getDeviceSetting(transaction, 'reportedTimeZone')) === timeZone) return
     await updateRecord(transaction, 'profile', transaction.userId, { timeZone })
     await writeDeviceSetting(transaction, 'reportedTimeZone', timeZone)
-}
-
-/** Also narrows or drops queued pings, so that a later, wider setting cannot reveal them. */
-export function updatePrivacy(database: Database, changes: Partial<PayloadInput<'privacy'>>): Promise<void> {
-    return database.transact(async (transaction) => {
-        await updateRecord(transaction, 'privacy', transaction.userId, changes)
-        await restrictQueuedPings(transaction)
-    })
-}
-
-export async function restrictQueuedPings(transaction: Transaction): Promise<void> {
-    const audience = getAudience(await getPrivacy(transaction))
-    if (audience === 'nobody') await transaction.run('DELETE FROM queuedPings')
-    else if (audience !== 'everyone') await transaction.run("UPDATE queuedPings SET visibility = 'tramily'")
 }

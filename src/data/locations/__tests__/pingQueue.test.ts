@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest'
 import { setDeviceSetting } from '@/db/repositories/deviceSettings'
-import { updatePrivacy } from '@/db/repositories/profile'
+import { updatePrivacy } from '@/db/repositories/privacy'
 import { createTestDatabase } from '@/test/testDatabase'
 import { listQueuedPings, recordPosition } from '../pingQueue'
 

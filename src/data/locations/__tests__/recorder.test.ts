@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest'
 import { setDeviceSetting } from '@/db/repositories/deviceSettings'
-import { updatePrivacy } from '@/db/repositories/profile'
+import { updatePrivacy } from '@/db/repositories/privacy'
 import { createFakeLocation } from '@/test/fakeLocation'
 import { createTestAppState } from '@/test/testAdapters'
 import { createTestClock } from '@/test/testClock'

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest'
-import { updatePrivacy, updateProfile } from '@/db/repositories/profile'
+import { updatePrivacy } from '@/db/repositories/privacy'
+import { updateProfile } from '@/db/repositories/profile'
 import { createErrorResponse } from '@/test/inMemoryServer/inMemoryServer'
 import { createSocialServer } from '@/test/socialBuilders'
 import { createTestDevice, syncFully } from '@/test/testDevice'

@@ -1,24 +1,7 @@
-import { type UseQueryResult, useQuery } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
-import type { Database } from '@/db/database'
 import type { Draft } from '@/db/repositories/drafts'
 import { useAccount } from '../session/useAccount'
 import { createDraftWriter } from './draftWriter'
-
-/** Reads what an editor opens on, once per mount: a later write or pull must not reset the form. */
-export function useEditorSource<Source>(
-    key: readonly unknown[],
-    read: (database: Database) => Promise<Source>
-): UseQueryResult<Source> {
-    const { database } = useAccount()
-    return useQuery({
-        queryKey: ['editorSource', ...key],
-        queryFn: () => read(database),
-        networkMode: 'always',
-        staleTime: Infinity,
-        gcTime: 0,
-    })
-}
 
 export type DraftHandle = {
     key: string

@@ -19,34 +19,34 @@ async function openEditor(text: string, options = {}) {
     await app.user.press(await screen.findByRole('radio', { name: 'Trail Ghosts' }))
     await app.user.press(await screen.findByText(text))
     const saveButton = await screen.findByRole('button', { name: 'Save Trail Ghost' })
-    return { ...app, save: () => app.user.press(saveButton) }
+    return { ...app, pressSave: () => app.user.press(saveButton) }
 }
 
 it('lists a ghost with its camera photo after saving offline', async () => {
-    const { user, save } = await openEditor('Add a Trail Ghost', { isOnline: false })
+    const { user, pressSave } = await openEditor('Add a Trail Ghost', { isOnline: false })
 
     fireEvent.changeText(screen.getByLabelText('Name'), 'Old Smokey')
     await user.press(screen.getByRole('button', { name: 'Camera' }))
     await screen.findByRole('button', { name: 'Remove photo' })
-    await save()
+    await pressSave()
 
     expect(await screen.findByLabelText('Photo of Old Smokey')).toBeOnTheScreen()
 })
 
 it('saves nothing without a name', async () => {
-    const { save, account } = await openEditor('Add a Trail Ghost')
+    const { pressSave, account } = await openEditor('Add a Trail Ghost')
 
-    await save()
+    await pressSave()
 
     expect(await screen.findByRole('alert')).toBeOnTheScreen()
     expect(await listTrailGhosts(account.database)).toEqual([])
 })
 
 it('keeps the photo when the note is edited', async () => {
-    const { save, account } = await openEditor('Old Smokey', { seed: seedGhost })
+    const { pressSave, account } = await openEditor('Old Smokey', { seed: seedGhost })
 
     fireEvent.changeText(screen.getByLabelText('Note'), 'Draws bears.')
-    await save()
+    await pressSave()
 
     await waitFor(async () =>
         expect(await listTrailGhosts(account.database)).toMatchObject([

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router'
 import { QueryState } from '@/modules/core/components/QueryState'
 import { Screen } from '@/modules/core/components/Screen'
-import { useEditorSource } from '@/modules/core/editing/useDraft'
+import { useEditorSource } from '@/modules/core/editing/useEditorSource'
 import { GhostForm } from '../components/GhostForm'
 import { loadGhostSource } from '../ghostForm'
 

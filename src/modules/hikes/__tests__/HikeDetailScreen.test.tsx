@@ -1,7 +1,7 @@
 import { fireEvent, screen, type userEvent, waitFor } from '@testing-library/react-native'
 import type { Database } from '@/db/database'
 import { getRecord } from '@/db/readRecords'
-import { updatePrivacy } from '@/db/repositories/profile'
+import { updatePrivacy } from '@/db/repositories/privacy'
 import type { Payload } from '@/domain/records'
 import { createDayLog, createHike, createSection } from '@/test/builders'
 import { renderApp } from '@/test/renderApp'

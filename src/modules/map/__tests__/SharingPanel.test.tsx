@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native'
-import { updatePrivacy } from '@/db/repositories/profile'
+import { updatePrivacy } from '@/db/repositories/privacy'
 import { createFakeLocation } from '@/test/fakeLocation'
 import { renderApp } from '@/test/renderApp'
 import { createSocialServer } from '@/test/socialBuilders'

@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 import type { Database } from '@/db/database'
 import { setDeviceSetting } from '@/db/repositories/deviceSettings'
-import { updatePrivacy } from '@/db/repositories/profile'
+import { updatePrivacy } from '@/db/repositories/privacy'
 import type { Privacy } from '@/domain/records'
 import { useAccount } from '@/modules/core/session/useAccount'
 import { useAdapters } from '@/modules/core/session/useAdapters'

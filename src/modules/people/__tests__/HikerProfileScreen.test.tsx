@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native'
-import { getPrivacy, updatePrivacy } from '@/db/repositories/profile'
+import { getPrivacy, updatePrivacy } from '@/db/repositories/privacy'
 import { fakeSockets } from '@/test/fakeSocket'
 import { createErrorResponse, createJsonResponse } from '@/test/inMemoryServer/inMemoryServer'
 import { renderApp } from '@/test/renderApp'

@@ -8,58 +8,58 @@ async function renderEditor(options = {}) {
     const saveButton = await screen.findByRole('button', { name: 'Save profile' })
     return {
         ...app,
-        save: () => app.user.press(saveButton),
+        pressSave: () => app.user.press(saveButton),
         waitForProfile: (fields: object) =>
             waitFor(async () => expect(await getProfile(app.account.database)).toMatchObject(fields)),
     }
 }
 
 it('saves the bio and the status message offline', async () => {
-    const { save, waitForProfile } = await renderEditor({ isOnline: false })
+    const { pressSave, waitForProfile } = await renderEditor({ isOnline: false })
 
     fireEvent.changeText(screen.getByLabelText('Bio'), ' Slow uphill. ')
     fireEvent.changeText(screen.getByLabelText('Status message'), 'Into the Sierra')
-    await save()
+    await pressSave()
 
     await waitForProfile({ bio: 'Slow uphill.', statusMessage: 'Into the Sierra' })
 })
 
 it('saves an avatar', async () => {
-    const { user, save, waitForProfile } = await renderEditor()
+    const { user, pressSave, waitForProfile } = await renderEditor()
 
     await user.press(screen.getByRole('button', { name: 'Library' }))
     await screen.findByRole('button', { name: 'Remove photo' })
-    await save()
+    await pressSave()
 
     await waitForProfile({ avatarPhotoId: expect.any(String) })
 })
 
 it('keeps a field that another phone changed while the editor was open', async () => {
-    const { account, save, waitForProfile } = await renderEditor()
+    const { account, pressSave, waitForProfile } = await renderEditor()
     fireEvent.changeText(screen.getByLabelText('Bio'), 'Slow uphill.')
     await updateProfile(account.database, { statusMessage: 'In town' })
 
-    await save()
+    await pressSave()
 
     await waitForProfile({ bio: 'Slow uphill.', statusMessage: 'In town' })
 })
 
 it('changes the trail name on the server', async () => {
-    const { server, save, waitForProfile } = await renderEditor()
+    const { server, pressSave, waitForProfile } = await renderEditor()
     server.handlers.set('PUT /account/trail-name', ({ json }) => createJsonResponse(json))
 
     fireEvent.changeText(screen.getByLabelText('Trail name'), 'Moss')
-    await save()
+    await pressSave()
 
     await waitForProfile({ trailName: 'Moss' })
 })
 
 it('shows "Trail name taken" beside the field', async () => {
-    const { server, save } = await renderEditor()
+    const { server, pressSave } = await renderEditor()
     server.handlers.set('PUT /account/trail-name', () => createErrorResponse(409, 'trail_name_taken'))
 
     fireEvent.changeText(screen.getByLabelText('Trail name'), 'Pockets')
-    await save()
+    await pressSave()
 
     expect(await screen.findByText('Trail name taken')).toBeOnTheScreen()
 })

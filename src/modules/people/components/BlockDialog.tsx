@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { updatePrivacy } from '@/db/repositories/profile'
+import { updatePrivacy } from '@/db/repositories/privacy'
 import { Button } from '@/modules/core/components/Button'
 import { Dialog } from '@/modules/core/components/Dialog'
 import { useErrorDialog } from '@/modules/core/hooks/useErrorDialog'

@@ -1,6 +1,6 @@
 import { QueryState } from '@/modules/core/components/QueryState'
 import { Screen } from '@/modules/core/components/Screen'
-import { useEditorSource } from '@/modules/core/editing/useDraft'
+import { useEditorSource } from '@/modules/core/editing/useEditorSource'
 import { ProfileForm } from '../components/ProfileForm'
 import { loadProfileSource } from '../profileForm'
 

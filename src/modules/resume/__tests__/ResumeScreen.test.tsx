@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native'
 import { Share } from 'react-native'
 import type { Database } from '@/db/database'
-import { updatePrivacy, updateProfile } from '@/db/repositories/profile'
+import { updatePrivacy } from '@/db/repositories/privacy'
+import { updateProfile } from '@/db/repositories/profile'
 import { createDayLog, createHike } from '@/test/builders'
 import { renderApp } from '@/test/renderApp'
 

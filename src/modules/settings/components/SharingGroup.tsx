@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { updatePrivacy } from '@/db/repositories/profile'
+import { updatePrivacy } from '@/db/repositories/privacy'
 import { useConfirm } from '@/modules/core/components/ConfirmProvider'
 import { Group } from '@/modules/core/components/Group'
 import { Row } from '@/modules/core/components/Row'
