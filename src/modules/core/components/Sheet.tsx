@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
         borderTopRightRadius: radii.lg,
     },
     fullHeight: { flex: 1 },
-    header: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, paddingLeft: spacing.xl },
+    header: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, paddingLeft: sizes.gutter },
     title: { flex: 1 },
     content: { gap: spacing.lg, paddingHorizontal: sizes.gutter, paddingBottom: spacing.xl },
 })

@@ -5,7 +5,7 @@ import type { HikeList } from '@/db/queries/hikes'
 import type { CalendarDate } from '@/domain/calendarDate'
 import { Group } from '@/modules/core/components/Group'
 import { GroupItem } from '@/modules/core/components/GroupItem'
-import { GroupTitle } from '@/modules/core/components/GroupLabels'
+import { GroupFooter, GroupTitle } from '@/modules/core/components/GroupLabels'
 import { Row } from '@/modules/core/components/Row'
 import { useContentStyle } from '@/modules/core/hooks/useContentStyle'
 import { useSyncRefreshControl } from '@/modules/core/hooks/useSyncRefreshControl'
@@ -34,7 +34,13 @@ export function HikeGroups({ summaries, activeHikes, today }: HikeList & { today
             contentContainerStyle={contentStyle}
             refreshControl={refreshControl}
             renderSectionHeader={({ section }) => <GroupTitle>{t(`statuses.${section.key}`)}</GroupTitle>}
-            renderSectionFooter={() => <View style={styles.groupGap} />}
+            renderSectionFooter={({ section }) => (
+                <View style={styles.groupFooter}>
+                    {section.key === 'planned' && activeHikes.length === 0 && (
+                        <GroupFooter>{t('list.startHint')}</GroupFooter>
+                    )}
+                </View>
+            )}
             renderItem={({ item, index, section }) => {
                 const progress = activeHikes.find(({ hike }) => hike.id === item.id)
                 return progress ? (
@@ -60,6 +66,6 @@ export function HikeGroups({ summaries, activeHikes, today }: HikeList & { today
 }
 
 const styles = StyleSheet.create({
-    groupGap: { height: spacing.xl },
+    groupFooter: { paddingBottom: spacing.xl },
     nextHero: { paddingTop: spacing.md },
 })
