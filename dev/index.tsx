@@ -25,7 +25,8 @@ const adapters: Adapters = {
     documents,
     imagePicker,
     location,
-    MapView: OutlineMap,
+    // Set localStorage `preview.mapsKey` to `missing` to see a build without a Google Maps key.
+    MapView: localStorage.getItem('preview.mapsKey') === 'missing' ? null : OutlineMap,
     photoFiles,
     secureStorage,
     sqlite: expoSqlite,

@@ -1,4 +1,5 @@
-import { submitSignIn, submitSignUp } from '../steps/account'
+import { signIn, submitSignIn, submitSignUp } from '../steps/account'
+import { callApi, createHiker } from '../support/api'
 import { captureScreen } from '../support/captureScreen'
 import { expect, test } from '../support/test'
 
@@ -31,4 +32,13 @@ test('unknown route', async ({ device: { page } }) => {
     await page.goto('/nowhere')
     await expect(page.getByText('You’re off trail')).toBeVisible()
     await captureScreen(page, 'not-found')
+})
+
+test('account deleted on another phone', async ({ device: { page, restartApp } }) => {
+    const hiker = await createHiker()
+    await signIn(page, hiker)
+    await callApi(hiker, 'DELETE', '/account')
+    await restartApp()
+    await expect(page.getByText(/^Your account has been deleted/)).toBeVisible()
+    await captureScreen(page, 'auth-account-deleted')
 })

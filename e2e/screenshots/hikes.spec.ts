@@ -186,3 +186,18 @@ for (const [state, outcome] of [
         await captureScreen(page, `hike-detail-${state}`)
     })
 }
+
+test('starting a second hike', async ({ device: { page } }) => {
+    const hiker = await createHiker()
+    await pushRecords(hiker, [buildHike(), buildHike({ name: 'Colorado Trail', status: 'planned' })])
+    await signIn(page, hiker)
+    await openHike(page, 'Colorado Trail')
+    await page.getByRole('radio', { name: 'Pace' }).click()
+    await captureScreen(page, 'hike-detail-pace-empty')
+    await showSections(page)
+    await captureScreen(page, 'hike-detail-sections-empty')
+
+    await selectHikeAction(page, 'Start hike')
+    await page.getByText('Switch your active hike?').waitFor()
+    await captureScreen(page, 'hike-detail-switch-active')
+})

@@ -2,6 +2,7 @@ import type { Route } from '@playwright/test'
 import { getSyncBadge, openSetting, signIn } from '../steps/account'
 import { logDay } from '../steps/dayLogs'
 import { createHike } from '../steps/hikes'
+import { interceptSql } from '../steps/interceptSql'
 import { createHiker, pushRecords } from '../support/api'
 import { captureScreen } from '../support/captureScreen'
 import { API_URL } from '../support/environment'
@@ -48,4 +49,14 @@ test('recently deleted', async ({ device: { page } }) => {
     await page.reload()
     await expect(page.getByText('Colorado Trail')).toBeVisible()
     await captureScreen(page, 'recently-deleted-full')
+})
+
+test('recently deleted while its query fails or is pending', async ({ device: { page } }) => {
+    await signIn(page, await createHiker())
+    await interceptSql(page, 'SELECT deleted.*', 'error')
+    await openSetting(page, 'Recently deleted')
+    await captureScreen(page, 'recently-deleted-error')
+    await interceptSql(page, 'SELECT deleted.*', 'pending')
+    await page.getByRole('button', { name: 'Retry' }).click()
+    await captureScreen(page, 'recently-deleted-loading')
 })

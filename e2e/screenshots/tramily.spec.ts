@@ -195,3 +195,10 @@ for (const [state, enterState] of Object.entries(UNLOADED_STATES)) {
         await captureScreen(page, `hiker-${state}`)
     })
 }
+
+test('build without a Maps key', async ({ device: { page } }) => {
+    await page.addInitScript(() => localStorage.setItem('preview.mapsKey', 'missing'))
+    await signIn(page, DEMO_HIKER)
+    await openTab(page, 'Map')
+    await captureWithText(page, 'Sparrow', 'map-without-key')
+})
