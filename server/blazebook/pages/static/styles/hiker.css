@@ -62,6 +62,10 @@
 .row-value { flex: none; color: var(--text-secondary); font-variant-numeric: tabular-nums; }
 .tile { display: grid; flex: none; place-items: center; width: 40px; height: 40px; border-radius: var(--radius-small); background: var(--accent-background); color: var(--accent); }
 
+@media (max-width: 359px) {
+    .rows .tile { display: none; }
+}
+
 .notice { display: flex; align-items: center; gap: 14px; padding: 18px 20px; }
 .notice h2 { font: inherit; font-weight: 600; }
 
@@ -132,8 +136,8 @@ body:has(.month) .container { max-width: 760px; }
 .sections li { position: relative; display: flex; align-items: center; gap: 14px; padding-block: 8px; color: var(--text-secondary); }
 .sections .row-value { font-size: 0.875rem; }
 .sections .section-finished { color: var(--text); }
-.blaze { flex: none; width: 10px; height: 20px; border: 1.5px solid var(--accent-soft); border-radius: 2px; }
-.section-finished .blaze { border-color: var(--accent); background: var(--accent); }
+.section-marker { flex: none; width: 16px; height: 16px; border: 2px solid var(--accent-soft); border-radius: 50%; }
+.section-finished .section-marker { border-color: var(--accent); background: var(--accent); }
 
 .medals { display: grid; grid-template-columns: repeat(4, minmax(0, 1fr)); gap: 6px; margin: 16px -6px 0; color: var(--text-secondary); font-size: 0.75rem; text-align: center; }
 .medal { display: grid; place-items: center; max-width: 68px; aspect-ratio: 1; margin: 0 auto 8px; border: 2px solid var(--separator); border-radius: 50%; font: 600 1rem var(--font-display); }

@@ -54,7 +54,7 @@
     <ol class="card sections">
         {% for section in sections %}
         <li {% if section.completed %}class="section-finished"{% endif %}>
-            <span class="blaze"></span>
+            <span class="section-marker"></span>
             <span class="row-text">{{ section.name }}</span>
             <span class="row-value">{{ "Finished" if section.completed else format.format_distance(section.miles) }}</span>
         </li>

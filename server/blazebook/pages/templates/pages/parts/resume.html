@@ -38,7 +38,7 @@
             <p class="medal {{ 'medal-earned' if milestone or threshold <= resume.lifetime_miles }}"><span>{{ format.format_whole_number(threshold) }} <small>{{ format.unit }}</small></span></p>
             {% if milestone %}{{ format.format_month(milestone.achieved_at.date()) }}
             {% elif threshold <= resume.lifetime_miles %}Reached
-            {% elif threshold == next_threshold %}{{ format.format_distance(threshold - resume.lifetime_miles) }} to&nbsp;go
+            {% elif threshold == next_threshold %}{{ format.format_number(threshold - resume.lifetime_miles) }} to&nbsp;go
             {% else %}Not yet{% endif %}
         </li>
         {% endfor %}
