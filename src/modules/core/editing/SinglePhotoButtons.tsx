@@ -19,6 +19,7 @@ export function SinglePhotoButtons({ picker, hasPhoto, onRemove }: Props) {
     } as const
     return (
         <>
+            <PhotoPickerNotice picker={picker} />
             <View style={styles.row}>
                 <Button
                     {...sharedProps}
@@ -36,7 +37,6 @@ export function SinglePhotoButtons({ picker, hasPhoto, onRemove }: Props) {
                     <IconButton icon="trash-can-outline" color="danger" label={t('photo.remove')} onPress={onRemove} />
                 )}
             </View>
-            <PhotoPickerNotice picker={picker} />
         </>
     )
 }

@@ -30,7 +30,6 @@ export function useMapOverlays(
             const isLatest = ping === track.latestPing
             const isSelected = ping === selection?.ping
             const kind = isLatest ? 'hiker' : 'waypoint'
-            const color = track === routeTrack ? accent : track.color
             return {
                 id: getMarkerId(track, ping),
                 coordinate: toCoordinate(ping),
@@ -46,7 +45,7 @@ export function useMapOverlays(
                             onPhotoLoad={requestRedraw}
                         />
                     ) : (
-                        <WaypointPin color={color} isSelected={isSelected} />
+                        <WaypointPin color={track.color} isSelected={isSelected} />
                     ),
             }
         }
