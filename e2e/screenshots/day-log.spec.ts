@@ -35,8 +35,9 @@ test('day log editor', async ({ device }) => {
 
     await page.evaluate(() => localStorage.setItem('preview.cameraPermission', 'denied'))
     await page.getByRole('button', { name: 'Camera' }).click()
-    await page.getByRole('button', { name: 'Open Settings' }).scrollIntoViewIfNeeded()
-    await captureScreen(page, 'day-editor-camera-denied')
+    await captureScreen(page, 'day-editor-camera-denied', {
+        scrollTarget: page.getByRole('button', { name: 'Open Settings' }),
+    })
 
     await device.restartApp()
     await page.getByRole('button', { name: 'Log today' }).click()
@@ -65,8 +66,9 @@ test('day log with a conflict copy', async ({ device: { page } }) => {
     await signIn(page, hiker)
     await openHike(page)
     await page.getByRole('button', { name: /^Day 1,/ }).click()
-    await page.getByRole('button', { name: 'Keep the notes above' }).scrollIntoViewIfNeeded()
-    await captureScreen(page, 'day-editor-conflict')
+    await captureScreen(page, 'day-editor-conflict', {
+        scrollTarget: page.getByRole('button', { name: 'Keep the notes above' }),
+    })
 
     await page.getByRole('button', { name: 'Delete day' }).click()
     await captureScreen(page, 'day-editor-delete')

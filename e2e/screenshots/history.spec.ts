@@ -6,6 +6,7 @@ import { interceptSql } from '../steps/interceptSql'
 import { captureScreen, waitForPhotos } from '../support/captureScreen'
 import { buildDayLog, buildHike } from '../support/records'
 import { expect, test } from '../support/test'
+import { getDemoLogin } from './demoLogin'
 
 async function captureFromHike(page: Page, buttonName: string, name: string) {
     await page.getByRole('button', { name: buttonName }).click()
@@ -34,7 +35,7 @@ test('calendar with missed days', async ({ device: { page } }) => {
 })
 
 test('history of the demo hike', async ({ device: { page } }) => {
-    await signIn(page, { email: 'moss@example.com', password: 'blazebook' })
+    await signIn(page, getDemoLogin('moss'))
     await openHike(page)
     await captureFromHike(page, 'Calendar', 'calendar-full')
 

@@ -22,8 +22,9 @@ test('settings', async ({ device: { page, goOffline } }) => {
     await page.getByRole('switch', { name: 'Public profile' }).click()
     await captureScreen(page, 'settings-make-public')
     await page.getByRole('button', { name: 'Make public' }).click()
-    await page.getByRole('button', { name: 'Delete account' }).scrollIntoViewIfNeeded()
-    await captureScreen(page, 'settings-account')
+    await captureScreen(page, 'settings-account', {
+        scrollTarget: page.getByRole('button', { name: 'Delete account' }),
+    })
     await page.getByRole('button', { name: 'Sign out' }).click()
     await captureScreen(page, 'settings-sign-out-unsynced')
 })

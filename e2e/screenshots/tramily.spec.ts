@@ -21,8 +21,8 @@ import { captureScreen, waitForPhotos } from '../support/captureScreen'
 import { API_URL } from '../support/environment'
 import { buildDayLog, buildHike } from '../support/records'
 import { expect, test } from '../support/test'
+import { getDemoLogin } from './demoLogin'
 
-const DEMO_HIKER = { email: 'moss@example.com', password: 'blazebook' }
 const SOCIAL_ROUTES = new RegExp(`^${API_URL}/(pings|dashboard|follows|share-links)`)
 
 /** Captures the page once it shows `text`. */
@@ -34,7 +34,7 @@ async function captureWithText(page: Page, text: string | RegExp, name: string) 
 test('map and dashboard with demo data', async ({ openDevice }) => {
     const device = await openDevice({ permissions: ['geolocation'] })
     const { page } = device
-    await signIn(page, DEMO_HIKER)
+    await signIn(page, getDemoLogin('moss'))
     await openSharingPanel(page)
     await expect(page.getByRole('switch', { name: 'Pause' })).toBeChecked()
     await captureScreen(page, 'sharing-paused')
@@ -58,7 +58,7 @@ test('map and dashboard with demo data', async ({ openDevice }) => {
 
 test('people with demo data', async ({ device }) => {
     const { page } = device
-    await signIn(page, DEMO_HIKER)
+    await signIn(page, getDemoLogin('moss'))
     await openPeople(page)
     await captureWithText(page, /^Mark someone as tramily/, 'people-following')
     await page.getByRole('button', { name: 'Tramily: Sparrow' }).click()
@@ -117,8 +117,9 @@ test('ghost editor', async ({ device: { page } }) => {
     await captureScreen(page, 'ghost-editor-full')
     await page.evaluate(() => localStorage.setItem('preview.cameraPermission', 'denied'))
     await page.getByRole('button', { name: 'Camera' }).click()
-    await page.getByRole('button', { name: 'Open Settings' }).scrollIntoViewIfNeeded()
-    await captureScreen(page, 'ghost-editor-camera-denied')
+    await captureScreen(page, 'ghost-editor-camera-denied', {
+        scrollTarget: page.getByRole('button', { name: 'Open Settings' }),
+    })
     await page.getByRole('button', { name: 'Cancel' }).click()
     await captureWithText(page, 'Discard your changes?', 'ghost-editor-discard')
 })
@@ -198,7 +199,7 @@ for (const [state, enterState] of Object.entries(UNLOADED_STATES)) {
 
 test('build without a Maps key', async ({ device: { page } }) => {
     await page.addInitScript(() => localStorage.setItem('preview.mapsKey', 'missing'))
-    await signIn(page, DEMO_HIKER)
+    await signIn(page, getDemoLogin('moss'))
     await openTab(page, 'Map')
     await captureWithText(page, 'Sparrow', 'map-without-key')
 })

@@ -94,7 +94,7 @@ const PRINT_ERROR_PAGE_SCRIPT = `
 from blazebook.pages.errors import render_error_page
 from dev.wsgi import app
 with app.test_request_context():
-    print(render_error_page(500).text)
+    print(render_error_page(500).get_data(as_text=True))
 `
 
 function runServerScript(script: string, ...scriptArguments: string[]) {
