@@ -1,7 +1,7 @@
 import { openTab, signIn } from './steps/account'
 import {
     enableSharing,
-    follow,
+    followHiker,
     GPS_DEVICE_OPTIONS,
     getEmptyMapMessage,
     getPins,
@@ -15,9 +15,9 @@ for (const isFollowingBack of [true, false]) {
         openDevice,
     }) => {
         const [owner, member, follower] = await Promise.all([createHiker(), createHiker(), createHiker()])
-        await follow(owner, member, { isTramily: true })
-        await follow(follower, owner)
-        if (isFollowingBack) await follow(member, owner)
+        await followHiker(owner, member, { isTramily: true })
+        await followHiker(follower, owner)
+        if (isFollowingBack) await followHiker(member, owner)
         const ownerDevice = await openDevice(GPS_DEVICE_OPTIONS)
         await signIn(ownerDevice.page, owner)
         await enableSharing(ownerDevice.page)

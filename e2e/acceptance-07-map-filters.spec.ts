@@ -1,5 +1,5 @@
 import { openTab, signIn } from './steps/account'
-import { createSharingHiker, follow, getPins, postPing, selectOption } from './steps/tramily'
+import { createSharingHiker, followHiker, getPins, postPing, selectOption } from './steps/tramily'
 import { createHiker } from './support/api'
 import { expect, test } from './support/test'
 
@@ -11,7 +11,7 @@ for (const hikerCount of [1, 3]) {
         const owners = await Promise.all(Array.from({ length: hikerCount }, () => createSharingHiker()))
         for (const [index, hoursAgo] of PING_AGES_HOURS.entries()) {
             const owner = owners[index % hikerCount]
-            await follow(owner, viewer, { isTramily: true })
+            await followHiker(owner, viewer, { isTramily: true })
             await postPing(owner, { hoursAgo, southDegrees: index * 0.4 })
         }
         await signIn(page, viewer)

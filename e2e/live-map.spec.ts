@@ -5,7 +5,7 @@ import {
     createSharingHiker,
     DAMASCUS,
     enableSharing,
-    follow,
+    followHiker,
     GPS_DEVICE_OPTIONS,
     getEmptyMapMessage,
     getPins,
@@ -22,7 +22,7 @@ import { expect, test } from './support/test'
 /** Signs in as the tramily member of a hiker who shares, and opens the map. */
 async function openMapAsMember(page: Page, { hasPing = true } = {}) {
     const [owner, member] = await Promise.all([createSharingHiker(), createHiker()])
-    await follow(owner, member, { isTramily: true })
+    await followHiker(owner, member, { isTramily: true })
     if (hasPing) await postPing(owner)
     await signIn(page, member)
     await openTab(page, 'Map')
@@ -65,7 +65,7 @@ test('erases the cached pin of a hiker who removes me from their tramily', async
     const { page } = device
     const { owner, member } = await openMapAsMember(page)
 
-    await follow(owner, member, { isTramily: false })
+    await followHiker(owner, member, { isTramily: false })
     await expect(getEmptyMapMessage(page)).toBeVisible()
     await postPing(owner, { hoursAgo: 0 })
     await device.goOffline()

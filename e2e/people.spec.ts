@@ -1,6 +1,6 @@
 import { confirmDialog, signIn } from './steps/account'
 import { getField, PHOTO_PATH, pickFiles } from './steps/dayLogs'
-import { follow, openPeople, openProfileBySearch } from './steps/tramily'
+import { followHiker, openPeople, openProfileBySearch } from './steps/tramily'
 import { callApi, createCredentials, createHiker } from './support/api'
 import { expect, test } from './support/test'
 
@@ -21,7 +21,7 @@ test('finds a hiker without typing accents, follows them and marks them as trami
 
 test('blocks a follower', async ({ device: { page } }) => {
     const [hiker, follower] = await Promise.all([createHiker(), createHiker()])
-    await follow(follower, hiker)
+    await followHiker(follower, hiker)
     await signIn(page, hiker)
     await openPeople(page)
     await openProfileBySearch(page, follower.trailName)
@@ -37,7 +37,7 @@ test('blocks a follower', async ({ device: { page } }) => {
 test('shows my edited profile to my tramily', async ({ device: { page } }) => {
     const [hiker, member] = await Promise.all([createHiker(), createHiker()])
     const { trailName } = createCredentials()
-    await follow(hiker, member, { isTramily: true })
+    await followHiker(hiker, member, { isTramily: true })
     await signIn(page, hiker)
     await openPeople(page)
 

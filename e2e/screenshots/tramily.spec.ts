@@ -5,7 +5,7 @@ import {
     closeSheet,
     createSharingHiker,
     enableSharing,
-    follow,
+    followHiker,
     GPS_DEVICE_OPTIONS,
     getEmptyMapMessage,
     getPins,
@@ -148,8 +148,8 @@ test('sharing panel without permission', async ({ device: { page } }) => {
 
 test('long names', async ({ device: { page } }) => {
     const [viewer, owner] = await Promise.all([createHiker(), createSharingHiker('Wolfgang Wanderlust-Weatherby')])
-    await follow(owner, viewer, { isTramily: true })
-    await follow(viewer, owner, { isTramily: true })
+    await followHiker(owner, viewer, { isTramily: true })
+    await followHiker(viewer, owner, { isTramily: true })
     const hike = buildHike({ trailName: 'Continental Divide National Scenic Trail' })
     await pushRecords(owner, [hike, buildDayLog(hike, { miles: 31.4 })])
     await postPing(owner)
@@ -186,7 +186,7 @@ for (const [state, enterState] of Object.entries(UNLOADED_STATES)) {
 
     test(`hiker profile in state ${state}`, async ({ device: { page } }) => {
         const [viewer, owner] = await Promise.all([createHiker(), createHiker()])
-        await follow(viewer, owner, { isTramily: false })
+        await followHiker(viewer, owner, { isTramily: false })
         await signIn(page, viewer)
         await openPeople(page)
         const row = page.getByRole('button', { name: new RegExp(`^${owner.trailName}`) })

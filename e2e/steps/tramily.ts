@@ -13,7 +13,7 @@ export async function createSharingHiker(trailName?: string) {
     return hiker
 }
 
-export function follow(follower: Hiker, followee: Hiker, { isTramily = false } = {}) {
+export function followHiker(follower: Hiker, followee: Hiker, { isTramily = false } = {}) {
     return callApi(follower, 'PUT', `/follows/${followee.id}`, { isTramily })
 }
 
