@@ -6,6 +6,7 @@ import { getProfile, type ProfileChanges } from '@/db/repositories/profile'
 import { trailNameSchema } from '@/domain/accountSchemas'
 import type { PhotoAttachment } from '@/domain/records'
 import { profileSchema } from '@/domain/schemas'
+import type { DraftEdits } from '@/modules/core/editing/draftEdits'
 
 export const PROFILE_DRAFT_KEY = 'profile'
 
@@ -19,7 +20,7 @@ export type ProfileFormValues = z.output<typeof profileFormSchema>
 
 export interface ProfileSource {
     saved: Draft<ProfileFormValues>
-    draft: Draft<ProfileFormValues> | null
+    draft: Draft<DraftEdits<ProfileFormValues>> | null
 }
 
 export async function loadProfileSource(database: Database): Promise<ProfileSource> {

@@ -1,4 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import type { Account } from '@/data/account/account'
+import { saveDraft } from '@/db/repositories/drafts'
 import { getProfile, updateProfile } from '@/db/repositories/profile'
 import { createErrorResponse, createJsonResponse } from '@/test/inMemoryServer/inMemoryServer'
 import { renderApp } from '@/test/renderApp'
@@ -38,6 +40,20 @@ it('keeps a field that another phone changed while the editor was open', async (
     const { account, pressSave, waitForProfile } = await renderEditor()
     fireEvent.changeText(screen.getByLabelText('Bio'), 'Slow uphill.')
     await updateProfile(account.database, { statusMessage: 'In town' })
+
+    await pressSave()
+
+    await waitForProfile({ bio: 'Slow uphill.', statusMessage: 'In town' })
+})
+
+it('keeps a field that another phone changed after a draft was stored', async () => {
+    async function seed({ database }: Account) {
+        const initial = { trailName: (await getProfile(database)).trailName, bio: '', statusMessage: '' }
+        const values = { initial, edited: { ...initial, bio: 'Slow uphill.' } }
+        await saveDraft(database, 'profile', { values, photos: [], baseUpdatedAt: null })
+        await updateProfile(database, { statusMessage: 'In town' })
+    }
+    const { pressSave, waitForProfile } = await renderEditor({ seed })
 
     await pressSave()
 

@@ -10,6 +10,7 @@ import { MAX_BIO_LENGTH, MAX_STATUS_MESSAGE_LENGTH } from '@/domain/schemas'
 import { countCharacters } from '@/domain/validation'
 import { FormScreen } from '@/modules/core/components/FormScreen'
 import { FormTextField } from '@/modules/core/components/FormTextField'
+import { getEditedFields } from '@/modules/core/editing/draftEdits'
 import { useDraft } from '@/modules/core/editing/useDraft'
 import { usePhotoPicker } from '@/modules/core/editing/usePhotoPicker'
 import { describeError } from '@/modules/core/formatting/describeError'
@@ -34,12 +35,16 @@ export function ProfileForm({ source: { saved, draft: storedDraft } }: { source:
     const isOnline = useIsOnline()
     const initial = storedDraft ?? saved
     const { control, handleSubmit, setError } = useForm({
-        defaultValues: initial.values,
+        defaultValues: { ...saved.values, ...(storedDraft && getEditedFields(storedDraft.values)) },
         resolver: zodResolver(profileFormSchema),
     })
     const values = useWatch({ control }) as ProfileFormValues
     const [photos, setPhotos] = useState(initial.photos)
-    const draft = useDraft({ key: PROFILE_DRAFT_KEY, saved, current: { ...initial, values, photos } })
+    const draft = useDraft({
+        key: PROFILE_DRAFT_KEY,
+        saved: { ...saved, values: { edited: saved.values, initial: saved.values } },
+        current: { ...initial, values: { edited: values, initial: saved.values }, photos },
+    })
     const allowRemoval = useUnsavedChangesGuard(draft.hasChanges, draft.close)
     const picker = usePhotoPicker({
         onPicked: (photo) => setPhotos([photo]),
